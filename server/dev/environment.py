@@ -1,0 +1,56 @@
+"""Assembles the server from stand-ins, for the dev entry point and for tests."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Annotated
+
+from fastapi import Depends, Request
+from pydantic import SecretStr
+
+from dev.database import truncate_tables
+from dev.fakes.clock import AdjustableClock
+from dev.fakes.inbox import FakeInbox
+from waxwing.context import AppContext
+from waxwing.core.settings import Settings
+from waxwing.providers.registry import Providers
+from waxwing.worker import TASKS
+
+DEV_SECRET_KEY = "development-only-secret-key-000000000000"
+
+
+class DevEnvironment:
+    def __init__(self, database_url: str, public_url: str, data_directory: Path) -> None:
+        self.data_directory = data_directory
+        self.clock = AdjustableClock()
+        self.inbox = FakeInbox()
+        settings = Settings(
+            database_url=database_url,
+            secret_key=SecretStr(DEV_SECRET_KEY),
+            public_url=public_url,
+            support_email="support@waxwing.example",
+            currency="CNY",
+        )
+        providers = Providers(
+            clock=self.clock,
+            email_sender=self.inbox,
+            sms_sender=self.inbox,
+        )
+        self.context = AppContext(settings, providers)
+
+    async def reset(self) -> None:
+        await truncate_tables(self.context.engine)
+        self.clock.offset = timedelta()
+        self.inbox.reset()
+
+    async def run_worker_tasks(self) -> None:
+        """Run every worker task once, in order."""
+        for task in TASKS:
+            await task.run_task(self.context)
+
+
+async def get_environment(request: Request) -> DevEnvironment:
+    environment: DevEnvironment = request.app.state.environment
+    return environment
+
+
+Environment = Annotated[DevEnvironment, Depends(get_environment)]

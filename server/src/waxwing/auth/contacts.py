@@ -1,0 +1,44 @@
+import unicodedata
+from dataclasses import dataclass
+from enum import StrEnum
+
+import phonenumbers
+from email_validator import EmailNotValidError, validate_email
+
+from waxwing.auth.errors import InvalidEmailError, InvalidPhoneError
+
+
+class ContactKind(StrEnum):
+    PHONE = "phone"
+    EMAIL = "email"
+
+
+@dataclass(frozen=True)
+class Contact:
+    kind: ContactKind
+    value: str
+
+
+def parse_contact(kind: ContactKind, typed_value: str, region: str | None) -> Contact:
+    """Return the canonical form of typed_value. region is the ISO country of a phone number without a prefix."""
+    # NFKC maps full-width forms to ASCII. Category Cf holds the direction marks that address books add on copy.
+    visible_text = "".join(char for char in typed_value if unicodedata.category(char) != "Cf")
+    text = unicodedata.normalize("NFKC", visible_text).strip()
+    return Contact(kind, normalize_phone(text, region) if kind is ContactKind.PHONE else normalize_email(text))
+
+
+def normalize_phone(text: str, region: str | None) -> str:
+    try:
+        number = phonenumbers.parse(text, region)
+    except phonenumbers.NumberParseException:
+        raise InvalidPhoneError(f"phone number cannot be parsed for region={region}") from None
+    if not phonenumbers.is_valid_number(number):
+        raise InvalidPhoneError(f"phone number is not valid for country_code={number.country_code}")
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def normalize_email(text: str) -> str:
+    try:
+        return validate_email(text, check_deliverability=False).normalized.lower()
+    except EmailNotValidError:
+        raise InvalidEmailError("e-mail address has invalid syntax") from None

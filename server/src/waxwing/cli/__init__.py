@@ -1,0 +1,8 @@
+"""The `waxwing` command for operators."""
+
+import typer
+
+from waxwing.cli import processes
+
+cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+cli.add_typer(processes.commands)

@@ -1,0 +1,16 @@
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings
+
+
+class DatabaseSettings(BaseSettings):
+    database_url: str
+    database_pool_size: int = 10
+
+
+class Settings(DatabaseSettings):
+    """Application settings, read from the environment. Each production adapter has a settings class of its own."""
+
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str
+    support_email: str
+    currency: str = Field(pattern=r"^[A-Z]{3}$")

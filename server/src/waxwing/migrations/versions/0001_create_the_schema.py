@@ -1,0 +1,290 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("exhausted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_index(
+        op.f("ix_jobs_kind_run_at"),
+        "jobs",
+        ["kind", "run_at"],
+        unique=False,
+        postgresql_where=sa.text("exhausted_at IS NULL"),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("resets_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(op.f("ix_rate_limit_counters_resets_at"), "rate_limit_counters", ["resets_at"], unique=False)
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("contact", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("contact", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("public_id", sa.Text(), nullable=False),
+        sa.Column("nickname", sa.Text(), nullable=False),
+        sa.Column("avatar_media_key", sa.Uuid(), nullable=True),
+        sa.Column("avatar_color_index", sa.Integer(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("role", sa.Enum("user", "moderator", name="role", native_enum=False, length=32), nullable=False),
+        sa.Column("language", sa.Enum("en", "zh", name="language", native_enum=False, length=32), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+        sa.UniqueConstraint("public_id", name=op.f("uq_users_public_id")),
+    )
+    op.create_index(op.f("ix_users_avatar_media_key"), "users", ["avatar_media_key"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "friend_requests",
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("sender_id <> recipient_id", name=op.f("ck_friend_requests_distinct_users")),
+        sa.ForeignKeyConstraint(["recipient_id"], ["users.id"], name=op.f("fk_friend_requests_recipient_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_friend_requests_sender_id")),
+        sa.PrimaryKeyConstraint("sender_id", "recipient_id", name=op.f("pk_friend_requests")),
+    )
+    op.create_index(
+        op.f("ix_friend_requests_recipient_id_created_at"),
+        "friend_requests",
+        ["recipient_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "friendships",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("friend_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("user_id <> friend_id", name=op.f("ck_friendships_distinct_users")),
+        sa.ForeignKeyConstraint(["friend_id"], ["users.id"], name=op.f("fk_friendships_friend_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_friendships_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "friend_id", name=op.f("pk_friendships")),
+    )
+    op.create_table(
+        "letters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "recipient_kind",
+            sa.Enum(
+                "friend",
+                "self",
+                "intimateAccount",
+                "address",
+                "link",
+                "open",
+                name="recipientkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("recipient_user_id", sa.Uuid(), nullable=True),
+        sa.Column("intimate_account_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient_name", sa.Text(), nullable=False),
+        sa.Column(
+            "trigger",
+            sa.Enum("none", "tapSeal", "animation", "music", name="openingtrigger", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "paper",
+            sa.Enum("cream", "ruled", "airmail", "blossom", "kraft", name="paper", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "stamp",
+            sa.Enum(
+                "sunset",
+                "moon",
+                "lighthouse",
+                "plum",
+                "waxwing",
+                "kite",
+                "lantern",
+                "whale",
+                "teapot",
+                "train",
+                name="stamp",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft", "scheduled", "delivered", "opened", "failed", name="letterstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("sent_revision", sa.Integer(), nullable=True),
+        sa.Column("is_undeliverable", sa.Boolean(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("excerpt", sa.Text(), nullable=False),
+        sa.Column("element_kinds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("send_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(state IN ('delivered', 'opened')) = (delivered_at IS NOT NULL)", name=op.f("ck_letters_delivery_time")
+        ),
+        sa.CheckConstraint("state <> 'scheduled' OR send_at IS NOT NULL", name=op.f("ck_letters_schedule_time")),
+        sa.CheckConstraint(
+            "state IN ('draft', 'failed') OR recipient_kind IS NOT NULL", name=op.f("ck_letters_recipient")
+        ),
+        sa.ForeignKeyConstraint(["recipient_user_id"], ["users.id"], name=op.f("fk_letters_recipient_user_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_letters_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_letters")),
+    )
+    op.create_index(
+        "ix_letters_drafts",
+        "letters",
+        ["sender_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('draft', 'failed')"),
+    )
+    op.create_index(
+        "ix_letters_due", "letters", ["send_at"], unique=False, postgresql_where=sa.text("state = 'scheduled'")
+    )
+    op.create_index(
+        "ix_letters_scheduled",
+        "letters",
+        ["sender_id", "send_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'scheduled'"),
+    )
+    op.create_index(op.f("ix_letters_sender_id"), "letters", ["sender_id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind", sa.Enum("image", "audio", "video", name="mediakind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("byte_size", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
+        sa.Column("waveform", postgresql.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "letter_elements",
+        sa.Column("letter_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text",
+                "photo",
+                "audio",
+                "video",
+                "handwriting",
+                "sticker",
+                name="elementkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("media_key", sa.Uuid(), nullable=True),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["letter_id"], ["letters.id"], name=op.f("fk_letter_elements_letter_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["media_key"], ["media.key"], name=op.f("fk_letter_elements_media_key")),
+        sa.PrimaryKeyConstraint("letter_id", "sort_index", name=op.f("pk_letter_elements")),
+    )
+    op.create_index(op.f("ix_letter_elements_media_key"), "letter_elements", ["media_key"], unique=False)
+    op.create_table(
+        "mailbox_entries",
+        sa.Column("letter_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_sent", sa.Boolean(), nullable=False),
+        sa.Column("is_received", sa.Boolean(), nullable=False),
+        sa.Column("is_unread", sa.Boolean(), nullable=False),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["letter_id"], ["letters.id"], name=op.f("fk_mailbox_entries_letter_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_mailbox_entries_user_id")),
+        sa.PrimaryKeyConstraint("letter_id", "user_id", name=op.f("pk_mailbox_entries")),
+    )
+    op.create_index("ix_mailbox_all", "mailbox_entries", ["user_id", "delivered_at", "letter_id"], unique=False)
+    op.create_index(
+        "ix_mailbox_received",
+        "mailbox_entries",
+        ["user_id", "delivered_at", "letter_id"],
+        unique=False,
+        postgresql_where=sa.text("is_received"),
+    )
+    op.create_index(
+        "ix_mailbox_sent",
+        "mailbox_entries",
+        ["user_id", "delivered_at", "letter_id"],
+        unique=False,
+        postgresql_where=sa.text("is_sent"),
+    )
+    op.create_index(
+        "ix_mailbox_unread", "mailbox_entries", ["user_id"], unique=False, postgresql_where=sa.text("is_unread")
+    )

@@ -1,0 +1,17 @@
+import httpx
+
+from waxwing.core.clock import SystemClock
+from waxwing.providers.email import SmtpEmailSender, SmtpSettings
+from waxwing.providers.registry import Providers
+from waxwing.providers.sms import HttpSmsSender, SmsGatewaySettings
+
+HTTP_TIMEOUT_SECONDS = 10
+
+
+def create_production_providers() -> Providers:
+    http_client = httpx.AsyncClient(timeout=HTTP_TIMEOUT_SECONDS)
+    return Providers(
+        clock=SystemClock(),
+        email_sender=SmtpEmailSender(SmtpSettings()),
+        sms_sender=HttpSmsSender(SmsGatewaySettings(), http_client),
+    )

@@ -1,0 +1,14 @@
+from dataclasses import dataclass
+
+from waxwing.core.clock import Clock
+from waxwing.providers.email import EmailSender
+from waxwing.providers.sms import SmsSender
+
+
+@dataclass(frozen=True)
+class Providers:
+    """The outside services. An entry point chooses the implementations and passes them to `create_app`."""
+
+    clock: Clock
+    email_sender: EmailSender
+    sms_sender: SmsSender

@@ -1,0 +1,58 @@
+"""The worker process. Any number can run at once, because every task claims its rows in PostgreSQL."""
+
+import asyncio
+import signal
+from datetime import UTC, datetime, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from waxwing.auth.codes import delete_expired_codes
+from waxwing.context import AppContext
+from waxwing.delivery.notices import ARRIVAL_EMAIL_HANDLER
+from waxwing.delivery.scheduler import deliver_due_letters
+from waxwing.jobs.tasks import PeriodicTask, create_job_task
+
+CLEANUP_INTERVAL = timedelta(minutes=10)
+
+
+async def delete_expired_rate_limits(context: AppContext) -> None:
+    await context.rate_limiter.delete_expired_counters()
+
+
+# Tasks that enqueue jobs come before the tasks that run jobs.
+TASKS = [
+    PeriodicTask("deliver_due_letters", deliver_due_letters),
+    PeriodicTask("delete_expired_codes", delete_expired_codes, CLEANUP_INTERVAL),
+    PeriodicTask("delete_expired_rate_limits", delete_expired_rate_limits, CLEANUP_INTERVAL),
+    create_job_task(ARRIVAL_EMAIL_HANDLER),
+]
+
+
+def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+    # misfire_grace_time=None runs a late task instead of dropping it.
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None, "coalesce": True})
+    for task in TASKS:
+        scheduler.add_job(
+            run_task,
+            "interval",
+            args=[task, context],
+            name=task.name,
+            seconds=task.interval.total_seconds(),
+            next_run_time=datetime.now(UTC),
+        )
+    return scheduler
+
+
+async def run_task(task: PeriodicTask, context: AppContext) -> None:
+    await task.run_task(context)
+
+
+async def run_worker(context: AppContext) -> None:
+    stop_event = asyncio.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)
+    scheduler = create_scheduler(context)
+    scheduler.start()
+    await stop_event.wait()
+    scheduler.shutdown()
+    await context.close()
