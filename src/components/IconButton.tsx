@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { type ColorName, MIN_TOUCH_SIZE } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  color?: ColorName;
+  size?: number;
+  isDisabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, color, size = 24, isDisabled }: IconButtonProps) {
+  return (
+    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
+      <Icon name={icon} size={size} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,80 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { InfiniteData } from '@tanstack/react-query';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { spacing } from '@/theme';
+
+import { Button } from './Button';
+import { LoadingState } from './feedback/LoadingState';
+import { QueryFallback, type QueryStatus } from './feedback/QueryFallback';
+import { ScrollBody } from './layout/ScrollBody';
+
+export interface PaginatedQuery<Item> extends QueryStatus {
+  data: InfiniteData<{ items: Item[] }> | undefined;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage(): Promise<unknown>;
+}
+
+interface PaginatedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
+  query: PaginatedQuery<Item>;
+  renderItem(item: Item, index: number): ReactElement;
+  emptyState: ReactElement;
+  /** Scrolls with the rows and shows in every state. It remounts when the first row arrives, so keep inputs outside it. */
+  header?: ReactElement;
+}
+
+export function usePageItems<Item>(data: InfiniteData<{ items: Item[] }> | undefined): Item[] {
+  return useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+}
+
+/** A list between the gutters, with pagination, pull to refresh, and loading, empty, error and offline states. */
+export function PaginatedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  header,
+  ...listProps
+}: PaginatedListProps<Item>) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const items = usePageItems(query.data);
+  const refreshControl = useRefreshControl(query.refetch);
+
+  if (items.length === 0) {
+    return (
+      <ScrollBody refreshControl={refreshControl}>
+        {header}
+        {query.data ? emptyState : <QueryFallback query={query} />}
+      </ScrollBody>
+    );
+  }
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  };
+  const retryButton = query.isFetchNextPageError ? (
+    <Button label={t('common.retryMore')} variant="text" onPress={loadNextPage} />
+  ) : null;
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      onEndReached={loadNextPage}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      // The default would keep a new first row scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottom + spacing.gutter }}
+      ListHeaderComponent={header}
+      ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : retryButton}
+      {...listProps}
+    />
+  );
+}

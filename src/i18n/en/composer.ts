@@ -1,0 +1,3 @@
+export const composer = {} as const;
+
+export const composerErrors = {} as const;

@@ -1,0 +1,3 @@
+export const controls = {} as const;
+
+export const controlsErrors = {} as const;

@@ -1,0 +1,3 @@
+export const days = {} as const;
+
+export const daysErrors = {} as const;

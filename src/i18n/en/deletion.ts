@@ -1,0 +1,3 @@
+export const deletion = {} as const;
+
+export const deletionErrors = {} as const;

@@ -1,0 +1,3 @@
+export const gallery = {} as const;
+
+export const galleryErrors = {} as const;

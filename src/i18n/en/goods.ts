@@ -1,0 +1,3 @@
+export const goods = {} as const;
+
+export const goodsErrors = {} as const;

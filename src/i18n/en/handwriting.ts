@@ -1,0 +1,3 @@
+export const handwriting = {} as const;
+
+export const handwritingErrors = {} as const;

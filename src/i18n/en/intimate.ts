@@ -1,0 +1,3 @@
+export const intimate = {} as const;
+
+export const intimateErrors = {} as const;

@@ -1,0 +1,3 @@
+export const legal = {} as const;
+
+export const legalErrors = {} as const;

@@ -1,0 +1,3 @@
+export const letter = {} as const;
+
+export const letterErrors = {} as const;

@@ -1,0 +1,3 @@
+export const money = {} as const;
+
+export const moneyErrors = {} as const;

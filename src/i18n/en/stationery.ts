@@ -1,0 +1,3 @@
+export const stationery = {} as const;
+
+export const stationeryErrors = {} as const;

@@ -1,0 +1,3 @@
+export const steps = {} as const;
+
+export const stepsErrors = {} as const;

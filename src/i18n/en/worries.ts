@@ -1,0 +1,3 @@
+export const worries = {} as const;
+
+export const worriesErrors = {} as const;

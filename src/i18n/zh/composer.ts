@@ -1,0 +1,3 @@
+export const composer = {};
+
+export const composerErrors = {};

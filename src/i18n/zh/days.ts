@@ -1,0 +1,3 @@
+export const days = {};
+
+export const daysErrors = {};

@@ -1,0 +1,3 @@
+export const goods = {};
+
+export const goodsErrors = {};

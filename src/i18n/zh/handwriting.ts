@@ -1,0 +1,3 @@
+export const handwriting = {};
+
+export const handwritingErrors = {};

@@ -1,0 +1,3 @@
+export const intimate = {};
+
+export const intimateErrors = {};

@@ -1,0 +1,3 @@
+export const rooms = {};
+
+export const roomsErrors = {};

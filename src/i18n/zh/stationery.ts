@@ -1,0 +1,3 @@
+export const stationery = {};
+
+export const stationeryErrors = {};

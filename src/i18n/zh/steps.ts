@@ -1,0 +1,3 @@
+export const steps = {};
+
+export const stepsErrors = {};

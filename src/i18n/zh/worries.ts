@@ -1,0 +1,3 @@
+export const worries = {};
+
+export const worriesErrors = {};

@@ -1,0 +1,22 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+
+import type { CacheStorage } from './cacheStorage';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { TokenStorage } from './tokenStorage';
+
+/** The capabilities of the device. Product code imports only the types, and an entry point supplies the values. */
+export interface DeviceAdapters {
+  cacheStorage: CacheStorage;
+  clock: Clock;
+  connectivity: Connectivity;
+  tokenStorage: TokenStorage;
+}
+
+export const DeviceAdaptersContext = createContext<DeviceAdapters | null>(null);
+
+export function useDeviceAdapters(): DeviceAdapters {
+  return useRequiredContext(DeviceAdaptersContext, 'DeviceAdaptersContext');
+}
