@@ -29,6 +29,7 @@ class DevEnvironment:
             public_url=public_url,
             support_email="support@waxwing.example",
             currency="CNY",
+            print_fee_cents=1200,
         )
         providers = Providers(
             clock=self.clock,

@@ -1,3 +1,3 @@
 export const goods = {} as const;
 
-export const goodsErrors = {} as const;
+export const goodsErrors = { gift_unavailable: 'That gift is no longer available. Please choose another.' } as const;

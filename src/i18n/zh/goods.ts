@@ -1,3 +1,3 @@
 export const goods = {};
 
-export const goodsErrors = {};
+export const goodsErrors = { gift_unavailable: '这件礼物已下架，请另选一件。' };

@@ -14,3 +14,4 @@ class Settings(DatabaseSettings):
     public_url: str
     support_email: str
     currency: str = Field(pattern=r"^[A-Z]{3}$")
+    print_fee_cents: int = Field(gt=0)

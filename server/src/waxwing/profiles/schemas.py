@@ -51,5 +51,6 @@ class ProfileStatistics(ApiModel):
 
 class ServerConfig(ApiModel):
     currency: str
+    print_fee_cents: int
     support_email: str
     public_url: str

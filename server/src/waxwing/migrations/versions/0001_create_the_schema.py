@@ -229,6 +229,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "gifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("name_zh", sa.Text(), nullable=False),
+        sa.Column("description_en", sa.Text(), nullable=False),
+        sa.Column("description_zh", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("image_media_key", sa.Uuid(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("price_cents > 0", name=op.f("ck_gifts_price")),
+        sa.ForeignKeyConstraint(["image_media_key"], ["media.key"], name=op.f("fk_gifts_image_media_key")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gifts")),
+        sa.UniqueConstraint("sku", name=op.f("uq_gifts_sku")),
+    )
+    op.create_index(
+        "ix_gifts_catalogue", "gifts", ["price_cents", "id"], unique=False, postgresql_where=sa.text("is_active")
+    )
+    op.create_index(op.f("ix_gifts_image_media_key"), "gifts", ["image_media_key"], unique=False)
+    op.create_table(
         "letter_elements",
         sa.Column("letter_id", sa.Uuid(), nullable=False),
         sa.Column("sort_index", sa.Integer(), nullable=False),
