@@ -15,3 +15,6 @@ class Settings(DatabaseSettings):
     support_email: str
     currency: str = Field(pattern=r"^[A-Z]{3}$")
     print_fee_cents: int = Field(gt=0)
+    # Comma-separated words and phrases that public text may not contain.
+    blocked_words: str = ""
+    crisis_help_url: str = Field(default="https://findahelpline.com", pattern=r"^https://")

@@ -54,3 +54,4 @@ class ServerConfig(ApiModel):
     print_fee_cents: int
     support_email: str
     public_url: str
+    crisis_help_url: str
