@@ -1,13 +1,21 @@
 import type { DeviceAdapters } from '@/services/DeviceAdaptersContext';
 
 import { browserConnectivity } from './browserConnectivity';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserNotifications } from './browserNotifications';
+import { shareTextToClipboard } from './clipboardTextSharing';
 import { indexedDbCacheStorage } from './indexedDbCacheStorage';
 import { serverClock } from './serverClock';
 import { tabTokenStorage } from './tabTokenStorage';
+import { typedQrScanner } from './typedQrScanner';
 
 export const browserAdapters: DeviceAdapters = {
   cacheStorage: indexedDbCacheStorage,
   clock: serverClock,
   connectivity: browserConnectivity,
+  DatePicker: BrowserDatePicker,
+  notifications: browserNotifications,
+  qrScanner: typedQrScanner,
+  shareText: shareTextToClipboard,
   tokenStorage: tabTokenStorage,
 };

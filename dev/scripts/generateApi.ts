@@ -22,6 +22,10 @@ function generateConstants() {
   const header = `// Generated from ${OPENAPI_PATH} by npm run generate:api.\n`;
   const limits = Object.entries(document['x-limits']).map(([name, value]) => `export const ${name} = ${value};\n`);
   writeFileSync(`${OUTPUT_DIRECTORY}/limits.ts`, header + limits.join(''));
+  writeFileSync(
+    `${OUTPUT_DIRECTORY}/regions.ts`,
+    `${header}export const REGIONS = ${JSON.stringify(document['x-regions'])};\n`,
+  );
 }
 
 void generateClient().then(generateConstants);

@@ -22,6 +22,7 @@ export const test = base.extend<{ openApp: OpenApp; emptyServer: void }>({
     await use(async (login, path = '/', options = {}) => {
       const context = await browser.newContext({ reducedMotion: 'reduce', ...options });
       await context.addInitScript((apiUrl) => localStorage.setItem('preview.apiUrl', apiUrl), API_URL);
+      await context.addInitScript(() => (localStorage['preview.notificationPermission'] ??= 'granted'));
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
       pages.push(page);

@@ -13,6 +13,7 @@ from dev.sample_data.seed import seed_sample_data
 from waxwing.context import Context, DatabaseSession, Now
 from waxwing.core.errors import NotFoundError
 from waxwing.core.schemas import ApiModel
+from waxwing.providers.push import PushMessage
 from waxwing.users.models import Role, User
 from waxwing.users.sessions import create_session_token
 
@@ -78,6 +79,11 @@ async def create_test_login(body: LoginInput, session: DatabaseSession, context:
 @router.get("/inbox")
 async def list_inbox_messages(environment: Environment) -> list[InboxMessage]:
     return environment.inbox.messages
+
+
+@router.get("/pushes")
+async def list_pushes(environment: Environment, token: str | None = None) -> list[PushMessage]:
+    return [message for message in environment.push_service.messages if token in (None, message.token)]
 
 
 @router.get("/clock")

@@ -10,6 +10,7 @@ from pydantic import SecretStr
 from dev.database import truncate_tables
 from dev.fakes.clock import AdjustableClock
 from dev.fakes.inbox import FakeInbox
+from dev.fakes.push import FakePushService
 from waxwing.context import AppContext
 from waxwing.core.settings import Settings
 from waxwing.providers.registry import Providers
@@ -23,6 +24,7 @@ class DevEnvironment:
         self.data_directory = data_directory
         self.clock = AdjustableClock()
         self.inbox = FakeInbox()
+        self.push_service = FakePushService()
         settings = Settings(
             database_url=database_url,
             secret_key=SecretStr(DEV_SECRET_KEY),
@@ -35,6 +37,7 @@ class DevEnvironment:
             clock=self.clock,
             email_sender=self.inbox,
             sms_sender=self.inbox,
+            push_service=self.push_service,
         )
         self.context = AppContext(settings, providers)
 
@@ -42,6 +45,7 @@ class DevEnvironment:
         await truncate_tables(self.context.engine)
         self.clock.offset = timedelta()
         self.inbox.reset()
+        self.push_service.reset()
 
     async def run_worker_tasks(self) -> None:
         """Run every worker task once, in order."""

@@ -7,6 +7,7 @@ from dev.database import get_database_url, prepare_database
 from dev.environment import DevEnvironment
 from dev.factories import create_onboarded_user
 from tests.support.clients import BASE_URL, ApiClient
+from tests.support.processes import start_api_process
 from waxwing.friends.service import create_friendship
 from waxwing.users.sessions import create_session_token
 
@@ -28,6 +29,13 @@ async def shared_environment(database_url, tmp_path_factory):
 @pytest.fixture(scope="session")
 def app(shared_environment):
     return create_dev_app(shared_environment)
+
+
+@pytest.fixture(scope="session")
+def server_urls(shared_environment):
+    """The URLs of two real API processes on the test database. Each has a clock and stand-ins of its own."""
+    with start_api_process(shared_environment) as first_url, start_api_process(shared_environment) as second_url:
+        yield first_url, second_url
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, MutationCache, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import type { Connectivity } from '@/services/connectivity';
@@ -31,8 +31,19 @@ export const CURSOR_PAGINATION = {
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
 };
 
+async function refetchQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // Invalidation alone would adopt a first fetch in flight, whose response can predate the change.
+  await queryClient.cancelQueries({ queryKey, type: 'active' });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 export async function invalidateTags(queryClient: QueryClient, tags: string[]): Promise<void> {
-  await Promise.all(tags.map((tag) => queryClient.invalidateQueries({ queryKey: [{ tags: [tag] }] })));
+  await Promise.all(tags.map((tag) => refetchQueries(queryClient, [{ tags: [tag] }])));
+}
+
+/** Invalidates the generated queries of every tag. */
+export function invalidateAllTags(queryClient: QueryClient): Promise<void> {
+  return refetchQueries(queryClient, [{ tags: [] }]);
 }
 
 export function createQueryClient(): QueryClient {

@@ -1,7 +1,11 @@
+import { usePushNotifications } from '@/features/notifications/usePushNotifications';
 import { useLocaleSync } from '@/features/profile/useLocaleSync';
+import { useLiveUpdates } from '@/features/session/useLiveUpdates';
 
 /** Runs the background work of a signed-in user. Sign-out unmounts it. */
 export function SessionEffects() {
   useLocaleSync();
+  useLiveUpdates();
+  usePushNotifications();
   return null;
 }

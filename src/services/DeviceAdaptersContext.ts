@@ -1,10 +1,14 @@
-import { createContext } from 'react';
+import { type ComponentType, createContext } from 'react';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import type { CacheStorage } from './cacheStorage';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { DatePickerProps } from './NativeDatePicker';
+import type { NotificationService } from './notifications';
+import type { QrScanner } from './qrScanner';
+import type { ShareText } from './textSharing';
 import type { TokenStorage } from './tokenStorage';
 
 /** The capabilities of the device. Product code imports only the types, and an entry point supplies the values. */
@@ -12,6 +16,10 @@ export interface DeviceAdapters {
   cacheStorage: CacheStorage;
   clock: Clock;
   connectivity: Connectivity;
+  DatePicker: ComponentType<DatePickerProps>;
+  notifications: NotificationService;
+  qrScanner: QrScanner;
+  shareText: ShareText;
   tokenStorage: TokenStorage;
 }
 

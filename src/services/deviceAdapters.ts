@@ -2,11 +2,19 @@ import { fileCacheStorage } from './cacheStorage';
 import { systemClock } from './clock';
 import { netInfoConnectivity } from './connectivity';
 import type { DeviceAdapters } from './DeviceAdaptersContext';
+import { NativeDatePicker } from './NativeDatePicker';
+import { expoNotificationService } from './notifications';
+import { cameraQrScanner } from './qrScanner';
+import { shareTextWithSystem } from './textSharing';
 import { secureTokenStorage } from './tokenStorage';
 
 export const deviceAdapters: DeviceAdapters = {
   cacheStorage: fileCacheStorage,
   clock: systemClock,
   connectivity: netInfoConnectivity,
+  DatePicker: NativeDatePicker,
+  notifications: expoNotificationService,
+  qrScanner: cameraQrScanner,
+  shareText: shareTextWithSystem,
   tokenStorage: secureTokenStorage,
 };

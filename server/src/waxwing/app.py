@@ -11,6 +11,7 @@ from waxwing.blocking.router import router as blocking_router
 from waxwing.context import AppContext
 from waxwing.core import limits
 from waxwing.core.error_handlers import ErrorResponse, add_error_handlers
+from waxwing.core.regions import list_regions
 from waxwing.delivery.router import router as delivery_router
 from waxwing.exports.router import router as exports_router
 from waxwing.friends.router import router as friends_router
@@ -102,4 +103,4 @@ def create_app(context: AppContext) -> FastAPI:
 
 def create_openapi_document() -> dict[str, Any]:
     limit_values = {name: value for name, value in vars(limits).items() if name.isupper()}
-    return {**create_api().openapi(), "x-limits": limit_values}
+    return {**create_api().openapi(), "x-limits": limit_values, "x-regions": list_regions()}

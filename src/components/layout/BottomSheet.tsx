@@ -19,15 +19,18 @@ interface BottomSheetProps {
   children: ReactNode;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** Takes all available height and does not scroll, for content that holds a list of its own. */
+  isFullHeight?: boolean;
 }
 
 /** A sheet that is open while it is mounted. It covers every screen, so close it before navigating. */
-export function BottomSheet({ title, onClose, children, footer }: BottomSheetProps) {
+export function BottomSheet({ title, onClose, children, footer, isFullHeight }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding(spacing.lg);
   const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height);
+  const maxHeight = availableHeight - top - spacing.gutter;
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -45,7 +48,7 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
               aria-modal
               aria-label={title}
               entering={SlideInDown.duration(ENTER_DURATION_MS)}
-              style={[styles.sheet, { maxHeight: availableHeight - top - spacing.gutter, paddingBottom }]}
+              style={[styles.sheet, { maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]}
             >
               <View style={styles.header}>
                 <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
@@ -53,9 +56,13 @@ export function BottomSheet({ title, onClose, children, footer }: BottomSheetPro
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
+              {isFullHeight ? (
+                <View style={[styles.content, styles.area]}>{children}</View>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              )}
               {footer && <View style={styles.footer}>{footer}</View>}
             </Animated.View>
           </Modal>

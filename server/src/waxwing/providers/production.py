@@ -2,6 +2,7 @@ import httpx
 
 from waxwing.core.clock import SystemClock
 from waxwing.providers.email import SmtpEmailSender, SmtpSettings
+from waxwing.providers.push import ExpoPushService, ExpoPushSettings
 from waxwing.providers.registry import Providers
 from waxwing.providers.sms import HttpSmsSender, SmsGatewaySettings
 
@@ -13,5 +14,6 @@ def create_production_providers() -> Providers:
     return Providers(
         clock=SystemClock(),
         email_sender=SmtpEmailSender(SmtpSettings()),
+        push_service=ExpoPushService(ExpoPushSettings(), http_client),
         sms_sender=HttpSmsSender(SmsGatewaySettings(), http_client),
     )

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from waxwing.core.clock import Clock
 from waxwing.providers.email import EmailSender
+from waxwing.providers.push import PushService
 from waxwing.providers.sms import SmsSender
 
 
@@ -12,3 +13,4 @@ class Providers:
     clock: Clock
     email_sender: EmailSender
     sms_sender: SmsSender
+    push_service: PushService

@@ -220,6 +220,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
+        "muted_push_categories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "letters", "people", "money", "community", "rooms", name="pushcategory", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_muted_push_categories_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_muted_push_categories")),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -309,3 +322,13 @@ def upgrade() -> None:
     op.create_index(
         "ix_mailbox_unread", "mailbox_entries", ["user_id"], unique=False, postgresql_where=sa.text("is_unread")
     )
+    op.create_table(
+        "push_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_session_id"], ["user_sessions.id"], name=op.f("fk_push_tokens_user_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(op.f("ix_push_tokens_user_session_id"), "push_tokens", ["user_session_id"], unique=False)
