@@ -16,6 +16,7 @@ from waxwing.core.settings import Settings
 from waxwing.providers.registry import Providers
 from waxwing.worker import TASKS
 
+FONT_DIRECTORY = Path(__file__).parents[2] / "node_modules" / "@expo-google-fonts"
 DEV_SECRET_KEY = "development-only-secret-key-000000000000"
 
 
@@ -32,6 +33,7 @@ class DevEnvironment:
             support_email="support@waxwing.example",
             currency="CNY",
             print_fee_cents=1200,
+            font_directory=FONT_DIRECTORY,
         )
         providers = Providers(
             clock=self.clock,

@@ -26,6 +26,7 @@ export const ORDER_TIMEOUT_MINUTES = 10;
 export const MAX_ADDRESS_LINE_CHARACTERS = 100;
 export const MAX_ADDRESS_CODE_CHARACTERS = 24;
 export const MIN_ADDRESS_PHONE_DIGITS = 4;
+export const MAX_PRINT_PAGES = 60;
 export const ACTIVATION_CODE_LENGTH = 8;
 export const ACTIVATION_CODE_TTL_DAYS = 7;
 export const ACTIVATION_UNDO_DAYS = 7;

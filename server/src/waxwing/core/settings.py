@@ -1,5 +1,10 @@
-from pydantic import Field, SecretStr
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings
+
+from waxwing.core.fonts import validate_font_directory
 
 
 class DatabaseSettings(BaseSettings):
@@ -15,6 +20,7 @@ class Settings(DatabaseSettings):
     support_email: str
     currency: str = Field(pattern=r"^[A-Z]{3}$")
     print_fee_cents: int = Field(gt=0)
+    font_directory: Annotated[Path, AfterValidator(validate_font_directory)]
     # Comma-separated words and phrases that public text may not contain.
     blocked_words: str = ""
     crisis_help_url: str = Field(default="https://findahelpline.com", pattern=r"^https://")
