@@ -1,3 +1,37 @@
-export const stationery = {} as const;
+export const stationery = {
+  papers: { cream: 'Cream', ruled: 'Notebook', airmail: 'Airmail', blossom: 'Blossom', kraft: 'Kraft' },
+  stamps: {
+    sunset: 'Sunset',
+    moon: 'Moonrise',
+    lighthouse: 'Lighthouse',
+    plum: 'Plum blossom',
+    waxwing: 'Waxwing',
+    kite: 'Kite',
+    lantern: 'Lanterns',
+    whale: 'Whale',
+    teapot: 'Teapot',
+    train: 'Train',
+  },
+  stickers: {
+    heart: 'Heart',
+    star: 'Star',
+    sun: 'Sun',
+    moon: 'Moon',
+    cloud: 'Rain cloud',
+    rainbow: 'Rainbow',
+    blossom: 'Blossom',
+    ginkgo: 'Ginkgo leaf',
+    berries: 'Berries',
+    bird: 'Bird',
+    cat: 'Cat',
+    teacup: 'Teacup',
+    cake: 'Cake',
+    balloon: 'Balloons',
+    dumpling: 'Dumpling',
+    lantern: 'Lantern',
+    plane: 'Paper plane',
+    house: 'House',
+  },
+} as const;
 
 export const stationeryErrors = {} as const;

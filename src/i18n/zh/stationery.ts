@@ -1,3 +1,37 @@
-export const stationery = {};
+export const stationery = {
+  papers: { cream: '米白', ruled: '方格', airmail: '航空', blossom: '落花', kraft: '牛皮纸' },
+  stamps: {
+    sunset: '落日',
+    moon: '月夜',
+    lighthouse: '灯塔',
+    plum: '梅花',
+    waxwing: '太平鸟',
+    kite: '风筝',
+    lantern: '灯笼',
+    whale: '鲸鱼',
+    teapot: '茶壶',
+    train: '火车',
+  },
+  stickers: {
+    heart: '爱心',
+    star: '星星',
+    sun: '太阳',
+    moon: '月亮',
+    cloud: '雨云',
+    rainbow: '彩虹',
+    blossom: '花朵',
+    ginkgo: '银杏叶',
+    berries: '浆果',
+    bird: '小鸟',
+    cat: '小猫',
+    teacup: '茶杯',
+    cake: '蛋糕',
+    balloon: '气球',
+    dumpling: '饺子',
+    lantern: '灯笼',
+    plane: '纸飞机',
+    house: '小屋',
+  },
+};
 
 export const stationeryErrors = {};
