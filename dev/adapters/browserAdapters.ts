@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '@/services/DeviceAdaptersContext';
 
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileSharing } from './browserFileSharing';
 import { browserNotifications } from './browserNotifications';
 import { shareTextToClipboard } from './clipboardTextSharing';
 import { indexedDbCacheStorage } from './indexedDbCacheStorage';
@@ -13,6 +14,7 @@ export const browserAdapters: DeviceAdapters = {
   cacheStorage: indexedDbCacheStorage,
   clock: serverClock,
   connectivity: browserConnectivity,
+  fileSharing: browserFileSharing,
   DatePicker: BrowserDatePicker,
   notifications: browserNotifications,
   qrScanner: typedQrScanner,

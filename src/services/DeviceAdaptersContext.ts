@@ -5,6 +5,7 @@ import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { CacheStorage } from './cacheStorage';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { FileSharing } from './fileSharing';
 import type { DatePickerProps } from './NativeDatePicker';
 import type { NotificationService } from './notifications';
 import type { QrScanner } from './qrScanner';
@@ -16,6 +17,7 @@ export interface DeviceAdapters {
   cacheStorage: CacheStorage;
   clock: Clock;
   connectivity: Connectivity;
+  fileSharing: FileSharing;
   DatePicker: ComponentType<DatePickerProps>;
   notifications: NotificationService;
   qrScanner: QrScanner;

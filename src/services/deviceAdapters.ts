@@ -2,6 +2,7 @@ import { fileCacheStorage } from './cacheStorage';
 import { systemClock } from './clock';
 import { netInfoConnectivity } from './connectivity';
 import type { DeviceAdapters } from './DeviceAdaptersContext';
+import { expoFileSharing } from './fileSharing';
 import { NativeDatePicker } from './NativeDatePicker';
 import { expoNotificationService } from './notifications';
 import { cameraQrScanner } from './qrScanner';
@@ -12,6 +13,7 @@ export const deviceAdapters: DeviceAdapters = {
   cacheStorage: fileCacheStorage,
   clock: systemClock,
   connectivity: netInfoConnectivity,
+  fileSharing: expoFileSharing,
   DatePicker: NativeDatePicker,
   notifications: expoNotificationService,
   qrScanner: cameraQrScanner,

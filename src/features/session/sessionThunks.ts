@@ -41,4 +41,5 @@ export const expireSession =
     await stopQueryPersistence?.();
     queryClient.clear();
     await adapters.tokenStorage.deleteSession();
+    adapters.fileSharing.deleteDownloads();
   };
