@@ -1,4 +1,27 @@
-export const drafts = {} as const;
+export const drafts = {
+  title: 'Drafts',
+  subtitle: 'They save as you write, and never expire.',
+  rowHint: 'Letters you haven’t finished',
+  rowCount_one: '{{count}} unfinished letter',
+  rowCount_other: '{{count}} unfinished letters',
+  emptyTitle: 'No drafts',
+  emptyMessage: 'Start a letter, and it will wait here until you send it.',
+  write: 'Write a letter',
+  to: 'To {{name}}',
+  noRecipient: 'No recipient yet',
+  noText: 'No words yet',
+  recipients: { self: 'Future me', address: 'A postal address', link: 'Anyone with the link', open: 'An open letter' },
+  paymentNeeded: 'Payment needed',
+  undeliverable: 'Couldn’t be delivered',
+  conflictCopy: 'Second version',
+  onThisPhone: 'Only on this phone',
+  deleteLabel: 'Delete draft: {{title}}',
+  deleteTitle: 'Delete this draft?',
+  deleteMessage: 'Its words, pictures and recordings will be lost. Anything you paid for with it is refunded.',
+  keptAsCopy: 'That draft was changed, sent or deleted elsewhere. What you wrote here is kept as a new draft.',
+  tooManyElements: 'A letter holds up to {{limit}} parts.',
+  tooManyCharacters: 'That makes {{count, number}} characters. A letter holds up to {{limit, number}}.',
+} as const;
 
 export const draftsErrors = {
   draft_conflict: 'This draft was changed on another phone.',

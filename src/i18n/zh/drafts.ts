@@ -1,4 +1,26 @@
-export const drafts = {};
+export const drafts = {
+  title: '草稿',
+  subtitle: '边写边存，永不过期。',
+  rowHint: '还没写完的信',
+  rowCount_other: '{{count}} 封还没写完的信',
+  emptyTitle: '没有草稿',
+  emptyMessage: '动笔写一封吧，寄出之前它会一直在这里等你。',
+  write: '写一封信',
+  to: '寄给{{name}}',
+  noRecipient: '还没有收信人',
+  noText: '还没有文字',
+  recipients: { self: '未来的我', address: '邮寄地址', link: '拿到链接的人', open: '公开信' },
+  paymentNeeded: '待付款',
+  undeliverable: '未能送达',
+  conflictCopy: '另一个版本',
+  onThisPhone: '仅存于本机',
+  deleteLabel: '删除草稿：{{title}}',
+  deleteTitle: '删除这份草稿？',
+  deleteMessage: '其中的文字、图片和录音都会丢失。随信支付的款项会退还。',
+  keptAsCopy: '那份草稿已在别处被修改、寄出或删除。你在这里写的内容已另存为新草稿。',
+  tooManyElements: '一封信最多包含 {{limit}} 个部分。',
+  tooManyCharacters: '共 {{count, number}} 个字，一封信最多 {{limit, number}} 个字。',
+};
 
 export const draftsErrors = {
   draft_conflict: '这份草稿已在另一部手机上修改过。',

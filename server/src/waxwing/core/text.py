@@ -7,7 +7,7 @@ from pydantic import AfterValidator
 from waxwing.core.errors import TextTooLongError
 
 GRAPHEME_PATTERN = regex.compile(r"\X")
-CONTROL_CHARACTER_PATTERN = regex.compile(r"[\x00-\x08\x0b-\x1f\x7f]")
+CONTROL_CHARACTER_PATTERN = regex.compile(r"[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
 # A grapheme cluster has no length bound of its own. The longest emoji sequence has 10 code points.
 MAX_CODE_POINTS_PER_CHARACTER = 16
 
@@ -46,7 +46,7 @@ def check_character_limit(text: str, limit: int) -> None:
 
 
 def remove_control_characters(text: str) -> str:
-    """Return text without ASCII control characters other than tab and line feed."""
+    """Return text without ASCII control characters (but for tab and line feed) or unpaired surrogates."""
     return CONTROL_CHARACTER_PATTERN.sub("", text)
 
 

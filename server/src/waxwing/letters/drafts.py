@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,14 +10,29 @@ from waxwing.core.pagination import Page, PageRequest, fetch_page
 from waxwing.letters.content import load_bodies, store_elements
 from waxwing.letters.errors import DraftConflictError, InvalidRecipientError
 from waxwing.letters.models import EDITABLE_STATES, Letter, RecipientKind
-from waxwing.letters.schemas import Draft, DraftContent, DraftInput, Recipient
-from waxwing.letters.service import check_editable, lock_own_letter
+from waxwing.letters.schemas import Draft, DraftContent, DraftInput, DraftRevision, Recipient
+from waxwing.letters.service import DRAFTS_TOPIC, check_editable, lock_own_letter
 from waxwing.letters.validation import validate_elements
+from waxwing.realtime.events import publish_event
 from waxwing.users.models import User
 
 
-async def list_drafts(session: AsyncSession, sender_id: UUID, page: PageRequest) -> Page[Draft]:
-    statement = select(Letter).where(Letter.sender_id == sender_id, Letter.state.in_(EDITABLE_STATES))
+def is_draft_by(sender_id: UUID) -> ColumnElement[bool]:
+    return and_(Letter.sender_id == sender_id, Letter.state.in_(EDITABLE_STATES))
+
+
+async def list_draft_revisions(session: AsyncSession, sender_id: UUID, page: PageRequest) -> Page[DraftRevision]:
+    statement = select(Letter.id, Letter.revision).where(is_draft_by(sender_id))
+    rows, next_cursor = await fetch_page(session, statement, [Letter.id], page)
+    return Page(items=[DraftRevision.model_validate(row) for row in rows], next_cursor=next_cursor)
+
+
+async def list_drafts(
+    session: AsyncSession, sender_id: UUID, letter_ids: Sequence[UUID] | None, page: PageRequest
+) -> Page[Draft]:
+    statement = select(Letter).where(is_draft_by(sender_id))
+    if letter_ids is not None:
+        statement = statement.where(Letter.id.in_(letter_ids))
     rows, next_cursor = await fetch_page(session, statement, [Letter.id], page)
     return Page(items=await load_drafts(session, [row.Letter for row in rows]), next_cursor=next_cursor)
 
@@ -60,7 +75,7 @@ def get_recipient(letter: Letter) -> Recipient | None:
 async def save_draft(
     session: AsyncSession, sender_id: UUID, letter_id: UUID, draft: DraftInput, now: datetime
 ) -> Draft:
-    """Store draft.content unless the letter changed after draft.base_revision. Identical content never conflicts."""
+    """Store draft.content unless another edit followed draft.base_revision. Identical content never conflicts."""
     content = draft.content
     await validate_elements(session, sender_id, content.elements)
     if draft.base_revision == 0:
@@ -72,15 +87,19 @@ async def save_draft(
         stored_draft = await load_draft(session, letter)
         if stored_draft.content == content:
             return stored_draft
-    if letter.revision != draft.base_revision:
-        raise DraftConflictError(f"base_revision={draft.base_revision} differs from revision={letter.revision}")
+    if not letter.content_revision <= draft.base_revision <= letter.revision:
+        raise DraftConflictError(
+            f"base_revision={draft.base_revision} is outside revisions {letter.content_revision} to {letter.revision}"
+        )
 
     await set_recipient(session, letter, content.recipient)
     letter.trigger, letter.paper, letter.stamp = content.trigger, content.paper, content.stamp
     letter.send_at = content.send_at
     letter.revision += 1
+    letter.content_revision = letter.revision
     letter.updated_at = now
     await store_elements(session, letter, content.elements)
+    await publish_event(session, [sender_id], DRAFTS_TOPIC, letter.id)
     return await load_draft(session, letter)
 
 

@@ -64,6 +64,8 @@ class Letter(Entity):
     state: Mapped[LetterState] = mapped_column(default=LetterState.DRAFT)
     # Raised by every edit and every change of state before delivery.
     revision: Mapped[int] = mapped_column(default=0)
+    # The revision of the latest edit. A later change of state does not conflict with another edit.
+    content_revision: Mapped[int] = mapped_column(server_default="0")
     # The revision that Send accepted. A repeated Send of that revision changes nothing.
     sent_revision: Mapped[int | None]
     # Set when delivery returned the letter to Drafts because its recipient was gone.

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -13,6 +13,9 @@ from waxwing.letters.models import LetterState, OpeningTrigger, RecipientKind
 from waxwing.letters.stationery import Paper, Stamp
 from waxwing.media.schemas import MediaInfo
 from waxwing.users.schemas import UserSummary
+
+EARLIEST_SEND_AT = datetime(2000, 1, 1, tzinfo=UTC)
+LATEST_SEND_AT = datetime(9000, 1, 1, tzinfo=UTC)
 
 
 class LetterBody(ApiModel):
@@ -36,7 +39,8 @@ class DraftContent(ApiModel):
     trigger: OpeningTrigger
     paper: Paper
     stamp: Stamp
-    send_at: AwareDatetime | None
+    # The bounds keep the value representable in every time zone. Send applies the schedule limits.
+    send_at: Annotated[AwareDatetime, Field(gt=EARLIEST_SEND_AT, lt=LATEST_SEND_AT)] | None
     elements: list[Element] = Field(max_length=MAX_LETTER_ELEMENTS)
 
 
@@ -54,6 +58,11 @@ class Draft(ApiModel):
     updated_at: datetime
     content: DraftContent
     media: list[MediaInfo]
+
+
+class DraftRevision(ApiModel):
+    id: UUID
+    revision: int
 
 
 class MailboxFilter(StrEnum):

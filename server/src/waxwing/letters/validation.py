@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.core import limits
+from waxwing.core.errors import InvalidRequestError
 from waxwing.core.text import check_character_limit
 from waxwing.letters import errors
 from waxwing.letters.elements import Element, MediaElement, PhotoElement, extract_plain_text
@@ -30,6 +31,8 @@ async def validate_elements(session: AsyncSession, owner_id: UUID, elements: lis
 
     media_elements = [element for element in elements if isinstance(element, MediaElement)]
     expected_kinds = {element.media_key: MEDIA_KINDS[element.kind] for element in media_elements}
+    if any(expected_kinds[element.media_key] is not MEDIA_KINDS[element.kind] for element in media_elements):
+        raise InvalidRequestError("elements of different media kinds share one media_key")
     media_by_key = await get_owned_media(session, owner_id, expected_kinds)
     uploads = [media_by_key[element.media_key] for element in media_elements]
     check_duration(uploads, MediaKind.AUDIO, limits.MAX_LETTER_AUDIO_SECONDS, errors.AudioTooLongError)

@@ -162,6 +162,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("content_revision", sa.Integer(), server_default="0", nullable=False),
         sa.Column("sent_revision", sa.Integer(), nullable=True),
         sa.Column("is_undeliverable", sa.Boolean(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
