@@ -8,6 +8,7 @@ from waxwing.context import DatabaseSession, Now
 from waxwing.core.pagination import Page, Pagination
 from waxwing.friends import queries as friend_queries
 from waxwing.friends import service as friend_service
+from waxwing.intimate_accounts.service import close_shared_accounts
 from waxwing.users.dependencies import CurrentUser
 from waxwing.users.schemas import UserSummary
 
@@ -22,6 +23,7 @@ async def list_blocked_users(user: CurrentUser, session: DatabaseSession, page: 
 @router.put("/{user_id}", status_code=204)
 async def block_user(user_id: UUID, user: CurrentUser, session: DatabaseSession, now: Now) -> None:
     await friend_service.create_block(session, user.id, user_id, now)
+    await close_shared_accounts(session, user.id, user_id, now)
 
 
 @router.delete("/{user_id}", status_code=204)

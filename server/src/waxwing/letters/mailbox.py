@@ -1,8 +1,10 @@
 """What a user sees of delivered and scheduled letters."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -69,6 +71,14 @@ async def list_mailbox(
     return Page(items=items, next_cursor=next_cursor)
 
 
+async def load_mailbox_letters(
+    session: AsyncSession, user_id: UUID, letter_ids: Sequence[UUID]
+) -> dict[UUID, LetterSummary]:
+    """Return the summaries of those of letter_ids that are in the Mailbox of user_id."""
+    statement = SELECT_MAILBOX_LETTERS.where(MailboxEntry.user_id == user_id, Letter.id.in_(letter_ids))
+    return {row.Letter.id: summarize_letter(*row) for row in await session.execute(statement)}
+
+
 async def list_scheduled_letters(session: AsyncSession, sender_id: UUID, page: PageRequest) -> Page[LetterSummary]:
     statement = SELECT_LETTERS.where(Letter.sender_id == sender_id, Letter.state == LetterState.SCHEDULED)
     rows, next_cursor = await fetch_page(session, statement, [Letter.send_at, Letter.id], page, is_descending=False)
@@ -95,6 +105,23 @@ async def delete_mailbox_entry(session: AsyncSession, user_id: UUID, letter_id: 
     )
     if deleted_id is None:
         raise NotFoundError(f"letter_id={letter_id} is not in the caller's mailbox")
+
+
+async def restore_mailbox_entry(session: AsyncSession, user_id: UUID, letter: Letter) -> None:
+    """Reverse `delete_mailbox_entry` for user_id, the sender or the recipient of letter."""
+    is_received = letter.recipient_user_id == user_id
+    await session.execute(
+        insert(MailboxEntry)
+        .values(
+            letter_id=letter.id,
+            user_id=user_id,
+            is_sent=letter.sender_id == user_id,
+            is_received=is_received,
+            is_unread=is_received and letter.opened_at is None,
+            delivered_at=letter.delivered_at,
+        )
+        .on_conflict_do_nothing()
+    )
 
 
 async def count_unread_letters(session: AsyncSession, user_id: UUID) -> int:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import any_, false, func, literal, select, true, update
+from sqlalchemy import any_, delete, false, func, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -90,6 +90,28 @@ async def mark_delivered(session: AsyncSession, letter_ids: Sequence[UUID], now:
     await session.execute(
         insert(MailboxEntry).from_select(MAILBOX_COLUMNS, sender_entries.union_all(recipient_entries))
     )
+
+
+async def assign_recipient(session: AsyncSession, letter_ids: Sequence[UUID], user_id: UUID) -> None:
+    """Put delivered letters that have no recipient user in the Mailbox of user_id, unread."""
+    is_selected = Letter.id == any_(create_uuid_array(letter_ids))
+    await session.execute(
+        update(Letter).where(is_selected).values(recipient_user_id=user_id).execution_options(synchronize_session=False)
+    )
+    entries = select(Letter.id, Letter.recipient_user_id, false(), true(), true(), Letter.delivered_at)
+    await session.execute(insert(MailboxEntry).from_select(MAILBOX_COLUMNS, entries.where(is_selected)))
+
+
+async def unassign_recipient(session: AsyncSession, letter_ids: Sequence[UUID]) -> None:
+    """Take delivered letters back from their recipient user, and make them unopened again."""
+    id_array = create_uuid_array(letter_ids)
+    await session.execute(
+        update(Letter)
+        .where(Letter.id == any_(id_array))
+        .values(recipient_user_id=None, state=LetterState.DELIVERED, opened_at=None)
+        .execution_options(synchronize_session=False)
+    )
+    await session.execute(delete(MailboxEntry).where(MailboxEntry.letter_id == any_(id_array), ~MailboxEntry.is_sent))
 
 
 async def mark_opened(session: AsyncSession, user_id: UUID, letter_id: UUID, now: datetime) -> None:

@@ -104,6 +104,64 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "friend_id", name=op.f("pk_friendships")),
     )
     op.create_table(
+        "intimate_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("holder_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "child",
+                "futureChild",
+                "partner",
+                "parent",
+                "friend",
+                name="intimateaccountkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("is_child_offer_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("intimacy", sa.Integer(), nullable=False),
+        sa.Column("entry_count", sa.Integer(), nullable=False),
+        sa.Column("activation_code", sa.Text(), nullable=True),
+        sa.Column("activation_code_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("activated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_deleted_by_owner", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted_by_holder", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("due_date IS NULL OR kind = 'futureChild'", name=op.f("ck_intimate_accounts_due_date")),
+        sa.CheckConstraint(
+            "intimacy = 0 OR (intimacy > 0 AND kind = 'partner')", name=op.f("ck_intimate_accounts_intimacy")
+        ),
+        sa.CheckConstraint(
+            "(activation_code IS NULL) = (activation_code_expires_at IS NULL)",
+            name=op.f("ck_intimate_accounts_code_expiry"),
+        ),
+        sa.CheckConstraint(
+            "(holder_user_id IS NULL) = (activated_at IS NULL)", name=op.f("ck_intimate_accounts_activation_time")
+        ),
+        sa.CheckConstraint(
+            "closed_at IS NULL OR activated_at IS NOT NULL", name=op.f("ck_intimate_accounts_closed_after_activation")
+        ),
+        sa.CheckConstraint("owner_id <> holder_user_id", name=op.f("ck_intimate_accounts_distinct_parties")),
+        sa.ForeignKeyConstraint(["holder_user_id"], ["users.id"], name=op.f("fk_intimate_accounts_holder_user_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_intimate_accounts_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_intimate_accounts")),
+        sa.UniqueConstraint("activation_code", name=op.f("uq_intimate_accounts_activation_code")),
+    )
+    op.create_index(op.f("ix_intimate_accounts_holder_user_id"), "intimate_accounts", ["holder_user_id"], unique=False)
+    op.create_index(
+        op.f("ix_intimate_accounts_owner_id_holder_user_id"),
+        "intimate_accounts",
+        ["owner_id", "holder_user_id"],
+        unique=False,
+    )
+    op.create_table(
         "letters",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=False),
@@ -263,6 +321,79 @@ def upgrade() -> None:
         "ix_gifts_catalogue", "gifts", ["price_cents", "id"], unique=False, postgresql_where=sa.text("is_active")
     )
     op.create_index(op.f("ix_gifts_image_media_key"), "gifts", ["image_media_key"], unique=False)
+    op.create_table(
+        "heart_counters",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("heart_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["intimate_accounts.id"], name=op.f("fk_heart_counters_account_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_heart_counters_user_id")),
+        sa.PrimaryKeyConstraint("account_id", "user_id", name=op.f("pk_heart_counters")),
+    )
+    op.create_table(
+        "important_days",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("is_lunar", sa.Boolean(), nullable=False),
+        sa.Column("repeat", sa.Enum("none", "yearly", name="dayrepeat", native_enum=False, length=32), nullable=False),
+        sa.Column("lead_days", sa.Integer(), nullable=False),
+        sa.Column("friend_id", sa.Uuid(), nullable=True),
+        sa.Column("intimate_account_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "friend_id IS NULL OR intimate_account_id IS NULL", name=op.f("ck_important_days_one_recipient")
+        ),
+        sa.CheckConstraint("lead_days IN (0, 1, 3, 7)", name=op.f("ck_important_days_lead_days")),
+        sa.ForeignKeyConstraint(["friend_id"], ["users.id"], name=op.f("fk_important_days_friend_id")),
+        sa.ForeignKeyConstraint(
+            ["intimate_account_id"],
+            ["intimate_accounts.id"],
+            name=op.f("fk_important_days_intimate_account_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_important_days_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_important_days")),
+    )
+    op.create_index(
+        op.f("ix_important_days_intimate_account_id"), "important_days", ["intimate_account_id"], unique=False
+    )
+    op.create_index(op.f("ix_important_days_user_id_id"), "important_days", ["user_id", "id"], unique=False)
+    op.create_table(
+        "intimate_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("letter", "note", "photo", name="intimateentrykind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("letter_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("media_key", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(kind = 'letter') = (letter_id IS NOT NULL)", name=op.f("ck_intimate_entries_letter")),
+        sa.CheckConstraint("(kind = 'photo') = (media_key IS NOT NULL)", name=op.f("ck_intimate_entries_photo")),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["intimate_accounts.id"], name=op.f("fk_intimate_entries_account_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_intimate_entries_author_id")),
+        sa.ForeignKeyConstraint(["letter_id"], ["letters.id"], name=op.f("fk_intimate_entries_letter_id")),
+        sa.ForeignKeyConstraint(["media_key"], ["media.key"], name=op.f("fk_intimate_entries_media_key")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_intimate_entries")),
+        sa.UniqueConstraint("letter_id", name=op.f("uq_intimate_entries_letter_id")),
+    )
+    op.create_index(
+        op.f("ix_intimate_entries_account_id_created_at_id"),
+        "intimate_entries",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_intimate_entries_media_key"), "intimate_entries", ["media_key"], unique=False)
     op.create_table(
         "letter_elements",
         sa.Column("letter_id", sa.Uuid(), nullable=False),
