@@ -39,6 +39,7 @@ export const MAX_DAY_YEAR = 2100;
 export const MAX_TITLE_CHARACTERS = 60;
 export const MAX_SHORT_TEXT_CHARACTERS = 500;
 export const AUTO_HIDE_REPORTER_COUNT = 3;
+export const MAX_BADGE_COUNT = 99;
 export const MAX_ROOM_MEMBERS = 50;
 export const MAX_DAILY_STEPS = 200000;
 export const STEP_SYNC_DAYS = 7;

@@ -1,3 +1,45 @@
-export const steps = {} as const;
+export const steps = {
+  title: 'Steps',
+  rowHint: 'Walk and talk with friends',
+  rowToday_one: '{{count, number}} step today',
+  rowToday_other: '{{count, number}} steps today',
+  summary: 'Updated at {{time}} · 7-day average {{average, number}}',
+  chartDay_one: '{{day}}: {{count, number}} step',
+  chartDay_other: '{{day}}: {{count, number}} steps',
+  ranking: 'Friends today',
+  rankingEntry_one: 'Rank {{rank}}, {{name}}, {{count, number}} step',
+  rankingEntry_other: 'Rank {{rank}}, {{name}}, {{count, number}} steps',
+  rankingEmpty: 'Nobody has shared steps today',
+  rankingEmptyMessage: 'Friends appear here once their phone has counted today’s steps.',
+  addFriends: 'Add friends',
+  sharing: 'Share my steps',
+  sharingOn: 'Friends and your rooms see today’s count.',
+  sharingOff: 'Only you see your steps. You’re not in any ranking.',
+  syncFailed: 'Your friends can’t see this count yet.',
+  readFailed: 'Your phone’s step count couldn’t be read. Please try again.',
+  introTitle: 'Walk with your friends',
+  introAction: 'Continue',
+  readOnly: 'Steps only, read-only',
+  readOnlyDetail: 'Waxwing reads your daily step totals from your phone’s health store, and never writes to it.',
+  shared: 'Friends will see your count',
+  sharedDetail: 'So will the members of your message rooms. You can switch sharing off at any time.',
+  stored: 'Kept up to date',
+  storedDetail:
+    'The last 7 days are sent to Waxwing when you open the app, and about hourly. They’re never sold or used for adverts, and are deleted when you take access away.',
+  rationaleTitle: 'How your steps are used',
+  deniedTitle: 'Allow step access in Settings',
+  deniedMessage: 'Waxwing can’t read your steps, so you’re not in your friends’ ranking.',
+  deniedHint: {
+    appleHealth: 'In Health, tap your picture, then Apps, then Waxwing, and turn on Steps.',
+    healthConnect: 'In Health Connect, tap App permissions, then Waxwing, and turn on Steps.',
+  },
+  notInstalledTitle: 'Steps need Health Connect',
+  notInstalledMessage: 'Android keeps your step count in Health Connect. Install it or update it, then come back.',
+  notInstalledAction: 'Get Health Connect',
+  unsupportedTitle: 'This device has no step count',
+  unsupportedMessage: 'You can still follow your friends’ steps and talk in a message room.',
+} as const;
 
-export const stepsErrors = {} as const;
+export const stepsErrors = {
+  step_date_out_of_range: 'Your phone’s date looks wrong. Check its date and time settings.',
+} as const;

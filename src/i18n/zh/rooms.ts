@@ -1,3 +1,40 @@
-export const rooms = {};
+export const rooms = {
+  title: '留言室',
+  open: '留言室',
+  openWithUnread: '留言室，{{unread}} 条未读',
+  unread: '{{unread}} 条未读',
+  emptyTitle: '还没有留言室',
+  emptyMessage: '在留言室里和好友比比步数，约好下一次散步。',
+  create: '新建留言室',
+  createAction: '创建留言室',
+  name: '留言室名称',
+  namePlaceholder: '周日散步小队',
+  rename: '修改名称',
+  memberCount_other: '{{count}} 位成员',
+  lastMessage: '{{name}}：{{text}}',
+  details: '留言室详情',
+  membersToday: '今日步数',
+  noSteps: '未分享',
+  totalSteps_other: '今天一共走了 {{count, number}} 步',
+  addFriends: '添加好友',
+  addSelected: '加入留言室',
+  historyHint: '新成员只能看到加入之后的消息。',
+  noFriendsToAdd: '暂时没有可添加的人。还没加入的好友会显示在这里。',
+  moreFriends: '显示更多好友',
+  leave: '退出留言室',
+  leaveTitle: '退出“{{name}}”？',
+  leaveMessage: '你将看不到这个留言室和其中的消息。里面的好友可以再次添加你。',
+  chatEmptyTitle: '打个招呼吧',
+  chatEmptyMessage: '今天你走到了哪里？',
+  message: '消息',
+  send: '发送',
+  sending: '发送中…',
+  notSent: '未发送',
+  messageOptions: '显示这条消息的选项',
+  report: '举报',
+};
 
-export const roomsErrors = {};
+export const roomsErrors = {
+  room_full: '一个留言室最多 {{limit}} 位成员。',
+  room_member_not_friend: '只能添加你自己的好友。',
+};

@@ -1,3 +1,42 @@
-export const steps = {};
+export const steps = {
+  title: '步数',
+  rowHint: '和好友边走边聊',
+  rowToday_other: '今天走了 {{count, number}} 步',
+  summary: '{{time}} 更新 · 7 天日均 {{average, number}}',
+  chartDay_other: '{{day}}：{{count, number}} 步',
+  ranking: '今日好友排行',
+  rankingEntry_other: '第 {{rank}} 名，{{name}}，{{count, number}} 步',
+  rankingEmpty: '今天还没有人分享步数',
+  rankingEmptyMessage: '好友的手机记下今天的步数后，就会出现在这里。',
+  addFriends: '添加好友',
+  sharing: '分享我的步数',
+  sharingOn: '好友和留言室成员能看到你今天的步数。',
+  sharingOff: '只有你能看到自己的步数，你不会出现在排行中。',
+  syncFailed: '好友暂时还看不到这个步数。',
+  readFailed: '无法读取手机上的步数，请重试。',
+  introTitle: '和好友一起走',
+  introAction: '继续',
+  readOnly: '只读步数',
+  readOnlyDetail: 'Waxwing 只从手机的健康数据中读取每日总步数，从不写入。',
+  shared: '好友会看到你的步数',
+  sharedDetail: '你所在留言室的成员也能看到。你可以随时关闭分享。',
+  stored: '自动更新',
+  storedDetail:
+    '打开应用时以及大约每小时，最近 7 天的步数会发送给 Waxwing。步数不会被出售或用于广告，取消授权后即删除。',
+  rationaleTitle: '我们如何使用你的步数',
+  deniedTitle: '请在设置中允许读取步数',
+  deniedMessage: 'Waxwing 无法读取你的步数，所以你不在好友排行中。',
+  deniedHint: {
+    appleHealth: '在“健康”中轻点头像，依次进入“App”“Waxwing”，打开“步数”。',
+    healthConnect: '在 Health Connect 中依次进入“应用权限”“Waxwing”，打开“步数”。',
+  },
+  notInstalledTitle: '读取步数需要 Health Connect',
+  notInstalledMessage: 'Android 把步数保存在 Health Connect 中。请安装或更新后再回来。',
+  notInstalledAction: '获取 Health Connect',
+  unsupportedTitle: '这台设备无法提供步数',
+  unsupportedMessage: '你仍然可以查看好友的步数，在留言室里聊天。',
+};
 
-export const stepsErrors = {};
+export const stepsErrors = {
+  step_date_out_of_range: '手机的日期似乎不对，请检查日期与时间设置。',
+};

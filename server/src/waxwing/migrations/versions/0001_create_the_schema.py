@@ -36,6 +36,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_rate_limit_counters_resets_at"), "rate_limit_counters", ["resets_at"], unique=False)
     op.create_table(
+        "rooms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rooms")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("contact", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -292,6 +300,52 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_muted_push_categories")),
     )
     op.create_table(
+        "room_members",
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_sequence", sa.Integer(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["room_id"], ["rooms.id"], name=op.f("fk_room_members_room_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_room_members_user_id")),
+        sa.PrimaryKeyConstraint("room_id", "user_id", name=op.f("pk_room_members")),
+    )
+    op.create_index(op.f("ix_room_members_user_id"), "room_members", ["user_id"], unique=False)
+    op.create_table(
+        "room_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum("visible", "underReview", "removed", name="visibility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_room_messages_author_id")),
+        sa.ForeignKeyConstraint(["room_id"], ["rooms.id"], name=op.f("fk_room_messages_room_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_room_messages")),
+        sa.UniqueConstraint("room_id", "sequence", name=op.f("uq_room_messages_room_id_sequence")),
+    )
+    op.create_index(op.f("ix_room_messages_author_id"), "room_messages", ["author_id"], unique=False)
+    op.create_table(
+        "step_days",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("step_count", sa.Integer(), nullable=False),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("step_count BETWEEN 0 AND 200000", name=op.f("ck_step_days_step_count_range")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_step_days_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "local_date", name=op.f("pk_step_days")),
+    )
+    op.create_table(
+        "step_sharing_opt_outs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_step_sharing_opt_outs_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_step_sharing_opt_outs")),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -300,6 +354,54 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "worries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_resolved", sa.Boolean(), nullable=False),
+        sa.Column("answer_count", sa.Integer(), nullable=False),
+        sa.Column("priority", sa.Integer(), sa.Computed("-answer_count", persisted=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum("visible", "underReview", "removed", name="visibility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_worries_author_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_worries")),
+    )
+    op.create_index(op.f("ix_worries_author_id"), "worries", ["author_id"], unique=False)
+    op.create_index(op.f("ix_worries_created_at_id"), "worries", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_worries_priority_created_at_id"),
+        "worries",
+        ["priority", "created_at", "id"],
+        unique=False,
+        postgresql_where="NOT is_resolved",
+    )
+    op.create_table(
+        "answers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("worry_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("is_by_worry_author", sa.Boolean(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_thanked", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum("visible", "underReview", "removed", name="visibility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_answers_author_id")),
+        sa.ForeignKeyConstraint(["worry_id"], ["worries.id"], name=op.f("fk_answers_worry_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_answers")),
+    )
+    op.create_index(op.f("ix_answers_author_id"), "answers", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_answers_worry_id_created_at_id"), "answers", ["worry_id", "created_at", "id"], unique=False
+    )
     op.create_table(
         "gifts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -333,6 +435,17 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_heart_counters_user_id")),
         sa.PrimaryKeyConstraint("account_id", "user_id", name=op.f("pk_heart_counters")),
     )
+    op.create_table(
+        "hidden_worries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("worry_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_hidden_worries_user_id")),
+        sa.ForeignKeyConstraint(
+            ["worry_id"], ["worries.id"], name=op.f("fk_hidden_worries_worry_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "worry_id", name=op.f("pk_hidden_worries")),
+    )
+    op.create_index(op.f("ix_hidden_worries_worry_id"), "hidden_worries", ["worry_id"], unique=False)
     op.create_table(
         "important_days",
         sa.Column("id", sa.Uuid(), nullable=False),

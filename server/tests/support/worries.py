@@ -1,0 +1,6 @@
+async def post_worry(author, text="How do grown-ups make friends?"):
+    return (await author.post("/worries", json={"text": text})).raise_for_status().json()["id"]
+
+
+async def post_answer(author, worry_id, text="Join the same class every week."):
+    return (await author.post(f"/worries/{worry_id}/answers", json={"text": text})).raise_for_status().json()["id"]
