@@ -9,12 +9,14 @@ import { DeviceAdaptersContext } from '@/services/DeviceAdaptersContext';
 import { createStore } from '@/store';
 import { lightTheme } from '@/theme';
 
+import { createFakeMediaFiles } from './fakeMediaFiles';
+
 export const TEST_NOW = new Date('2027-01-10T09:30:00');
 export const TEST_SESSION = { token: 'test-token', userId: 'test-user' };
 
 /** Returns a signed-in store and a provider wrapper. A test passes only the adapters that its subject uses. */
 export function createTestContext(adapterOverrides = {}) {
-  const adapters = { clock: { now: () => TEST_NOW }, ...adapterOverrides };
+  const adapters = { clock: { now: () => TEST_NOW }, mediaFiles: createFakeMediaFiles(), ...adapterOverrides };
   const queryClient = createQueryClient();
   queryClient.setDefaultOptions({
     queries: { retry: false, gcTime: Infinity },

@@ -3,9 +3,11 @@ import type { DeviceAdapters } from '@/services/DeviceAdaptersContext';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSharing } from './browserFileSharing';
+import { browserMediaPicker } from './browserMediaPicker';
 import { browserNotifications } from './browserNotifications';
 import { shareTextToClipboard } from './clipboardTextSharing';
 import { indexedDbCacheStorage } from './indexedDbCacheStorage';
+import { indexedDbMediaFiles } from './indexedDbMediaFiles';
 import { serverClock } from './serverClock';
 import { tabTokenStorage } from './tabTokenStorage';
 import { typedQrScanner } from './typedQrScanner';
@@ -16,6 +18,8 @@ export const browserAdapters: DeviceAdapters = {
   connectivity: browserConnectivity,
   fileSharing: browserFileSharing,
   DatePicker: BrowserDatePicker,
+  mediaFiles: indexedDbMediaFiles,
+  mediaPicker: browserMediaPicker,
   notifications: browserNotifications,
   qrScanner: typedQrScanner,
   shareText: shareTextToClipboard,

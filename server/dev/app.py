@@ -3,6 +3,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev import console
 from dev.environment import DevEnvironment
+from dev.fakes import storage
 from waxwing.app import create_app
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
@@ -13,6 +14,7 @@ def create_dev_app(environment: DevEnvironment) -> FastAPI:
     app = create_app(environment.context)
     app.state.environment = environment
     app.include_router(console.router, include_in_schema=False)
+    app.include_router(storage.router, include_in_schema=False)
     # The browser preview has an origin of its own. A phone needs no CORS.
     app.add_middleware(
         CORSMiddleware, allow_origin_regex=LOOPBACK_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]

@@ -11,6 +11,7 @@ from dev.database import truncate_tables
 from dev.fakes.clock import AdjustableClock
 from dev.fakes.inbox import FakeInbox
 from dev.fakes.push import FakePushService
+from dev.fakes.storage import LocalMediaStorage
 from waxwing.context import AppContext
 from waxwing.core.settings import Settings
 from waxwing.providers.registry import Providers
@@ -25,6 +26,7 @@ class DevEnvironment:
         self.data_directory = data_directory
         self.clock = AdjustableClock()
         self.inbox = FakeInbox()
+        self.media_storage = LocalMediaStorage(data_directory / "storage", public_url)
         self.push_service = FakePushService()
         settings = Settings(
             database_url=database_url,
@@ -38,6 +40,7 @@ class DevEnvironment:
         providers = Providers(
             clock=self.clock,
             email_sender=self.inbox,
+            media_storage=self.media_storage,
             sms_sender=self.inbox,
             push_service=self.push_service,
         )
@@ -47,6 +50,7 @@ class DevEnvironment:
         await truncate_tables(self.context.engine)
         self.clock.offset = timedelta()
         self.inbox.reset()
+        self.media_storage.reset()
         self.push_service.reset()
 
     async def run_worker_tasks(self) -> None:

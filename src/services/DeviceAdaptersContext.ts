@@ -6,6 +6,8 @@ import type { CacheStorage } from './cacheStorage';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { FileSharing } from './fileSharing';
+import type { MediaFiles } from './mediaFiles';
+import type { MediaPicker } from './mediaPicker';
 import type { DatePickerProps } from './NativeDatePicker';
 import type { NotificationService } from './notifications';
 import type { QrScanner } from './qrScanner';
@@ -19,6 +21,8 @@ export interface DeviceAdapters {
   connectivity: Connectivity;
   fileSharing: FileSharing;
   DatePicker: ComponentType<DatePickerProps>;
+  mediaFiles: MediaFiles;
+  mediaPicker: MediaPicker;
   notifications: NotificationService;
   qrScanner: QrScanner;
   shareText: ShareText;

@@ -3,6 +3,8 @@ import { systemClock } from './clock';
 import { netInfoConnectivity } from './connectivity';
 import type { DeviceAdapters } from './DeviceAdaptersContext';
 import { expoFileSharing } from './fileSharing';
+import { expoMediaFiles } from './mediaFiles';
+import { expoMediaPicker } from './mediaPicker';
 import { NativeDatePicker } from './NativeDatePicker';
 import { expoNotificationService } from './notifications';
 import { cameraQrScanner } from './qrScanner';
@@ -15,6 +17,8 @@ export const deviceAdapters: DeviceAdapters = {
   connectivity: netInfoConnectivity,
   fileSharing: expoFileSharing,
   DatePicker: NativeDatePicker,
+  mediaFiles: expoMediaFiles,
+  mediaPicker: expoMediaPicker,
   notifications: expoNotificationService,
   qrScanner: cameraQrScanner,
   shareText: shareTextWithSystem,

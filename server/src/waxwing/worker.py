@@ -11,6 +11,7 @@ from waxwing.context import AppContext
 from waxwing.delivery.notices import ARRIVAL_EMAIL_HANDLER
 from waxwing.delivery.scheduler import deliver_due_letters
 from waxwing.jobs.tasks import PeriodicTask, create_job_task
+from waxwing.media_access.cleanup import OBJECT_DELETION_HANDLER, delete_unreferenced_media
 from waxwing.push.handlers import CHECK_RECEIPTS_HANDLER, SEND_PUSHES_HANDLER
 
 CLEANUP_INTERVAL = timedelta(minutes=10)
@@ -25,6 +26,8 @@ TASKS = [
     PeriodicTask("deliver_due_letters", deliver_due_letters),
     PeriodicTask("delete_expired_codes", delete_expired_codes, CLEANUP_INTERVAL),
     PeriodicTask("delete_expired_rate_limits", delete_expired_rate_limits, CLEANUP_INTERVAL),
+    PeriodicTask("delete_unreferenced_media", delete_unreferenced_media, CLEANUP_INTERVAL),
+    create_job_task(OBJECT_DELETION_HANDLER),
     create_job_task(ARRIVAL_EMAIL_HANDLER),
     create_job_task(SEND_PUSHES_HANDLER),
     create_job_task(CHECK_RECEIPTS_HANDLER),

@@ -1,5 +1,45 @@
-export const media = {} as const;
+export const media = {
+  addToLetter: 'Add to letter',
+  playVoice: 'Play voice note',
+  pauseVoice: 'Pause voice note',
+  reloadVoice: 'Load voice note again',
+  position: 'Playback position',
+  playVideo: 'Play video',
+  videoFailed: 'The video couldn’t be played. Check your connection and try again.',
+  fileMissing: 'A photo or recording is no longer on this phone. Remove it and add it again.',
+  pickFailed: 'That file couldn’t be opened. Try another, and check that your phone has free space.',
+  photosTruncated_one: 'There was room for one photo, so only the first was added.',
+  photosTruncated_other: 'There was room for {{count}} photos, so only the first {{count}} were added.',
+  cameraDeniedTitle: 'The camera is switched off',
+  cameraDeniedMessage: 'Allow Waxwing to use the camera in Settings, or choose from your library instead.',
+  addAvatarPhoto: 'Add a photo',
+  changeAvatarPhoto: 'Change photo',
+  source: {
+    library: 'Choose from library',
+    photo: { title: 'Add a photo', camera: 'Take a photo' },
+    video: { title: 'Add a video', camera: 'Record a video' },
+  },
+  recorder: {
+    title: 'Voice note',
+    limit: 'Up to {{duration}}',
+    start: 'Start recording',
+    stop: 'Stop recording',
+    reviewHint: 'Have a listen before it goes in the envelope.',
+    recordAgain: 'Record again',
+    denied: 'Waxwing needs the microphone to record your voice.',
+    failed: 'The microphone isn’t available. It may be in use by a call or another app.',
+    tooShort: 'That was too short to keep. Record for a little longer.',
+    discardTitle: 'Discard this recording?',
+    discardMessage: 'It hasn’t been added to your letter, and it can’t be brought back.',
+    keep: 'Keep it',
+  },
+} as const;
 
 export const mediaErrors = {
   unknown_media: 'A photo or recording didn’t finish uploading. Please try again.',
+  unsupported_media: 'That file is damaged, or isn’t a photo, recording or video that Waxwing can use.',
+  media_too_large: 'That file is {{megabytes}} MB. A letter holds up to {{limit}} MB.',
+  media_too_long: 'That recording is too long. A letter holds up to {{limit}} seconds.',
+  too_many_pixels: 'That picture is too detailed. The most is {{limit}} megapixels.',
+  storage_quota_exceeded: 'Your {{limit}} GB of space for photos and recordings is full.',
 } as const;

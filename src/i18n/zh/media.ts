@@ -1,5 +1,44 @@
-export const media = {};
+export const media = {
+  addToLetter: '放进信里',
+  playVoice: '播放语音',
+  pauseVoice: '暂停语音',
+  reloadVoice: '重新加载语音',
+  position: '播放进度',
+  playVideo: '播放视频',
+  videoFailed: '视频无法播放，请检查网络后重试。',
+  fileMissing: '有照片或录音已不在这部手机上，请移除后重新添加。',
+  pickFailed: '无法打开这个文件。请换一个试试，并确认手机还有存储空间。',
+  photosTruncated_other: '只能再放 {{count}} 张照片，已添加前 {{count}} 张。',
+  cameraDeniedTitle: '相机权限未开启',
+  cameraDeniedMessage: '请在设置中允许 Waxwing 使用相机，或改从相册选择。',
+  addAvatarPhoto: '添加照片',
+  changeAvatarPhoto: '更换照片',
+  source: {
+    library: '从相册选择',
+    photo: { title: '添加照片', camera: '拍照' },
+    video: { title: '添加视频', camera: '拍摄视频' },
+  },
+  recorder: {
+    title: '语音',
+    limit: '最长 {{duration}}',
+    start: '开始录音',
+    stop: '结束录音',
+    reviewHint: '装进信封之前，先听一听吧。',
+    recordAgain: '重新录制',
+    denied: 'Waxwing 需要使用麦克风才能录音。',
+    failed: '麦克风暂时不可用，可能正被通话或其他应用占用。',
+    tooShort: '录音太短了，请多录一会儿。',
+    discardTitle: '放弃这段录音？',
+    discardMessage: '它还没有放进信里，放弃后无法找回。',
+    keep: '保留',
+  },
+};
 
 export const mediaErrors = {
   unknown_media: '有照片或录音没有上传完成，请重试。',
+  unsupported_media: '文件已损坏，或不是 Waxwing 支持的照片、录音或视频。',
+  media_too_large: '这个文件有 {{megabytes}} MB，一封信最多 {{limit}} MB。',
+  media_too_long: '录制时间太长，一封信最多 {{limit}} 秒。',
+  too_many_pixels: '画面分辨率太高，最多支持 {{limit}} 百万像素。',
+  storage_quota_exceeded: '你的 {{limit}} GB 照片和录音空间已用完。',
 };

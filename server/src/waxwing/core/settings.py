@@ -20,6 +20,7 @@ class Settings(DatabaseSettings):
     support_email: str
     currency: str = Field(pattern=r"^[A-Z]{3}$")
     print_fee_cents: int = Field(gt=0)
+    media_quota_bytes: int = Field(default=5_000_000_000, gt=0)
     font_directory: Annotated[Path, AfterValidator(validate_font_directory)]
     # Comma-separated words and phrases that public text may not contain.
     blocked_words: str = ""

@@ -19,7 +19,12 @@ async def get_owned_media(
     """Return the uploads named by the keys of expected_kinds. Each must belong to owner_id and have its kind."""
     if not expected_kinds:
         return {}
-    uploads = await session.scalars(select(Media).where(Media.key.in_(expected_kinds), Media.owner_id == owner_id))
+    # The lock keeps the clean-up from deleting an upload before the caller's reference to it is committed.
+    uploads = await session.scalars(
+        select(Media)
+        .where(Media.key.in_(expected_kinds), Media.owner_id == owner_id)
+        .with_for_update(read=True, key_share=True)
+    )
     media_by_key = {media.key: media for media in uploads}
     for key, kind in expected_kinds.items():
         if key not in media_by_key or media_by_key[key].kind is not kind:

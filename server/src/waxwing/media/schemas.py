@@ -12,3 +12,11 @@ class MediaInfo(ApiModel):
     height: int | None
     duration_seconds: float | None
     waveform: list[int] | None
+
+
+class MediaUrls(ApiModel):
+    """Signed URLs, which expire. For a video, thumbnail_url is its poster."""
+
+    key: UUID
+    url: str
+    thumbnail_url: str | None

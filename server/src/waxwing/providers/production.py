@@ -5,6 +5,7 @@ from waxwing.providers.email import SmtpEmailSender, SmtpSettings
 from waxwing.providers.push import ExpoPushService, ExpoPushSettings
 from waxwing.providers.registry import Providers
 from waxwing.providers.sms import HttpSmsSender, SmsGatewaySettings
+from waxwing.providers.storage import S3MediaStorage, S3Settings
 
 HTTP_TIMEOUT_SECONDS = 10
 
@@ -14,6 +15,7 @@ def create_production_providers() -> Providers:
     return Providers(
         clock=SystemClock(),
         email_sender=SmtpEmailSender(SmtpSettings()),
+        media_storage=S3MediaStorage(S3Settings()),
         push_service=ExpoPushService(ExpoPushSettings(), http_client),
         sms_sender=HttpSmsSender(SmsGatewaySettings(), http_client),
     )

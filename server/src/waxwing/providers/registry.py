@@ -4,6 +4,7 @@ from waxwing.core.clock import Clock
 from waxwing.providers.email import EmailSender
 from waxwing.providers.push import PushService
 from waxwing.providers.sms import SmsSender
+from waxwing.providers.storage import MediaStorage
 
 
 @dataclass(frozen=True)
@@ -12,5 +13,6 @@ class Providers:
 
     clock: Clock
     email_sender: EmailSender
+    media_storage: MediaStorage
     sms_sender: SmsSender
     push_service: PushService

@@ -282,9 +282,12 @@ def upgrade() -> None:
         sa.Column("duration_seconds", sa.Double(), nullable=True),
         sa.Column("waveform", postgresql.ARRAY(sa.SmallInteger()), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("was_referenced", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
     )
+    op.create_index(op.f("ix_media_checked_at"), "media", ["checked_at"], unique=False)
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
         "muted_push_categories",

@@ -1,0 +1,69 @@
+"""Re-encodes an uploaded picture, which applies its orientation and drops its metadata."""
+
+from pathlib import Path
+
+from PIL import Image, ImageOps, UnidentifiedImageError
+
+from waxwing.media.errors import TooManyPixelsError, UnsupportedMediaError
+from waxwing.media.models import MediaKind
+from waxwing.media.processed import ProcessedMedia
+
+ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
+MAX_IMAGE_PIXELS = 50_000_000
+PIXELS_PER_MEGAPIXEL = 1_000_000
+MAX_EDGE_PIXELS = 2560
+THUMBNAIL_EDGE_PIXELS = 640
+JPEG_QUALITY = 86
+
+
+def create_pixel_error(limit: int) -> TooManyPixelsError:
+    return TooManyPixelsError(f"pixel count exceeds limit={limit}", limit=limit // PIXELS_PER_MEGAPIXEL)
+
+
+def process_image(source_path: Path, output_directory: Path) -> ProcessedMedia | None:
+    """Return None if the file at source_path is not in one of ACCEPTED_FORMATS."""
+    try:
+        image = decode_image(source_path)
+    except UnidentifiedImageError:
+        return None
+    except Image.DecompressionBombError as error:
+        raise create_pixel_error(MAX_IMAGE_PIXELS) from error
+    # Pillow reports a damaged PNG chunk as SyntaxError.
+    except (OSError, ValueError, SyntaxError) as error:
+        raise UnsupportedMediaError(f"image decoding failed with {type(error).__name__}") from error
+
+    path = output_directory / "image"
+    save_image(image, path)
+    return ProcessedMedia(
+        kind=MediaKind.IMAGE,
+        content_type="image/png" if image.has_transparency_data else "image/jpeg",
+        path=path,
+        thumbnail_path=save_thumbnail(image, output_directory),
+        width=image.width,
+        height=image.height,
+    )
+
+
+def decode_image(path: Path) -> Image.Image:
+    """Return upright RGB or RGBA pixels of at most MAX_EDGE_PIXELS a side, with the colour profile as only metadata."""
+    with Image.open(path, formats=ACCEPTED_FORMATS) as source:
+        if source.width * source.height > MAX_IMAGE_PIXELS:
+            raise create_pixel_error(MAX_IMAGE_PIXELS)
+        color_profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
+        source.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+        image = ImageOps.exif_transpose(source).convert("RGBA" if source.has_transparency_data else "RGB")
+    image.info = {"icc_profile": color_profile}
+    return image
+
+
+def save_image(image: Image.Image, path: Path) -> None:
+    image_format = "PNG" if image.has_transparency_data else "JPEG"
+    image.save(path, image_format, quality=JPEG_QUALITY, icc_profile=image.info.get("icc_profile"))
+
+
+def save_thumbnail(image: Image.Image, output_directory: Path, edge_pixels: int = THUMBNAIL_EDGE_PIXELS) -> Path:
+    thumbnail = image.copy()
+    thumbnail.thumbnail((edge_pixels, edge_pixels))
+    path = output_directory / "thumbnail"
+    save_image(thumbnail, path)
+    return path
