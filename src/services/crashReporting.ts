@@ -15,3 +15,7 @@ export function startCrashReporting(dsn: string | undefined): void {
   // maxBreadcrumbs also applies to native crash reports, which bypass beforeSend.
   Sentry.init({ dsn, enabled: Boolean(dsn), sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: scrubEvent });
 }
+
+export function reportError(error: unknown): void {
+  Sentry.captureException(error);
+}

@@ -1,10 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { ListRow } from '@/components/ListRow';
 import { FriendsRow } from '@/features/friends/FriendsRow';
 import { useProfile } from '@/features/profile/queries';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -13,7 +10,6 @@ import { ProfileHeader } from './ProfileHeader';
 import { ProfileStatistics } from './ProfileStatistics';
 
 export function MeScreen() {
-  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { data: profile } = useProfile();
   const refreshControl = useRefreshControl(() => queryClient.refetchQueries({ type: 'active' }));
@@ -24,7 +20,6 @@ export function MeScreen() {
         {profile && <ProfileHeader profile={profile} />}
         <ProfileStatistics />
         <FriendsRow />
-        <ListRow icon="settings-outline" title={t('profile.settings')} onPress={() => router.push('/settings')} />
       </ScrollBody>
     </Screen>
   );

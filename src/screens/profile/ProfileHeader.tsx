@@ -37,7 +37,12 @@ export function ProfileHeader({ profile }: { profile: Profile }) {
         label={t('profile.showQrCode')}
         onPress={() => router.push('/friends/add')}
       />
-      <IconButton icon="create-outline" size={22} label={t('common.edit')} onPress={() => router.push('/profile')} />
+      <IconButton
+        icon="settings-outline"
+        size={22}
+        label={t('profile.settings')}
+        onPress={() => router.push('/settings')}
+      />
     </View>
   );
 }
