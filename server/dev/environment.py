@@ -10,6 +10,7 @@ from pydantic import SecretStr
 from dev.database import truncate_tables
 from dev.fakes.clock import AdjustableClock
 from dev.fakes.inbox import FakeInbox
+from dev.fakes.payments import FakePaymentService
 from dev.fakes.push import FakePushService
 from dev.fakes.storage import LocalMediaStorage
 from waxwing.context import AppContext
@@ -28,6 +29,7 @@ class DevEnvironment:
         self.inbox = FakeInbox()
         self.media_storage = LocalMediaStorage(data_directory / "storage", public_url)
         self.push_service = FakePushService()
+        self.payment_service = FakePaymentService(public_url, self.clock)
         settings = Settings(
             database_url=database_url,
             secret_key=SecretStr(DEV_SECRET_KEY),
@@ -43,6 +45,7 @@ class DevEnvironment:
             media_storage=self.media_storage,
             sms_sender=self.inbox,
             push_service=self.push_service,
+            payment_gateway=self.payment_service.create_gateway(),
         )
         self.context = AppContext(settings, providers)
 
@@ -52,6 +55,7 @@ class DevEnvironment:
         self.inbox.reset()
         self.media_storage.reset()
         self.push_service.reset()
+        self.payment_service.reset()
 
     async def run_worker_tasks(self) -> None:
         """Run every worker task once, in order."""

@@ -12,7 +12,11 @@ from waxwing.delivery.notices import ARRIVAL_EMAIL_HANDLER
 from waxwing.delivery.scheduler import deliver_due_letters
 from waxwing.jobs.tasks import PeriodicTask, create_job_task
 from waxwing.media_access.cleanup import OBJECT_DELETION_HANDLER, delete_unreferenced_media
+from waxwing.orders.refunds import CARD_REFUND_HANDLER
+from waxwing.payments.outcomes import time_out_due_orders
 from waxwing.push.handlers import CHECK_RECEIPTS_HANDLER, SEND_PUSHES_HANDLER
+from waxwing.red_envelopes.expiry import expire_due_envelopes
+from waxwing.wallet.withdrawals import PAYOUT_HANDLER
 
 CLEANUP_INTERVAL = timedelta(minutes=10)
 
@@ -24,11 +28,15 @@ async def delete_expired_rate_limits(context: AppContext) -> None:
 # Tasks that enqueue jobs come before the tasks that run jobs.
 TASKS = [
     PeriodicTask("deliver_due_letters", deliver_due_letters),
+    PeriodicTask("time_out_due_orders", time_out_due_orders),
+    PeriodicTask("expire_due_envelopes", expire_due_envelopes),
     PeriodicTask("delete_expired_codes", delete_expired_codes, CLEANUP_INTERVAL),
     PeriodicTask("delete_expired_rate_limits", delete_expired_rate_limits, CLEANUP_INTERVAL),
     PeriodicTask("delete_unreferenced_media", delete_unreferenced_media, CLEANUP_INTERVAL),
     create_job_task(OBJECT_DELETION_HANDLER),
     create_job_task(ARRIVAL_EMAIL_HANDLER),
+    create_job_task(CARD_REFUND_HANDLER),
+    create_job_task(PAYOUT_HANDLER),
     create_job_task(SEND_PUSHES_HANDLER),
     create_job_task(CHECK_RECEIPTS_HANDLER),
 ]

@@ -2,7 +2,8 @@
 
 import typer
 
-from waxwing.cli import processes
+from waxwing.cli import ledger, processes
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 cli.add_typer(processes.commands)
+cli.add_typer(ledger.commands)

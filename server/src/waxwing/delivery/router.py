@@ -25,5 +25,5 @@ async def cancel_letter(letter_id: UUID, user: CurrentUser, session: DatabaseSes
 
 
 @router.delete("/drafts/{letter_id}", status_code=204)
-async def delete_draft(letter_id: UUID, user: CurrentUser, session: DatabaseSession) -> None:
-    await sending.delete_draft(session, user.id, letter_id)
+async def delete_draft(letter_id: UUID, user: CurrentUser, session: DatabaseSession, now: Now) -> None:
+    await sending.delete_draft(session, user.id, letter_id, now)

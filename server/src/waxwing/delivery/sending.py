@@ -15,6 +15,8 @@ from waxwing.letters import service as letter_service
 from waxwing.letters.elements import ElementKind
 from waxwing.letters.errors import DraftConflictError
 from waxwing.letters.models import DELIVERED_STATES, EDITABLE_STATES, Letter, LetterState
+from waxwing.payments.letter_state import check_letter_orders
+from waxwing.payments.ordering import detach_letter_orders
 from waxwing.realtime.events import publish_event
 
 
@@ -27,6 +29,7 @@ async def send_letter(session: AsyncSession, sender_id: UUID, letter_id: UUID, r
     if letter.revision != revision:
         raise DraftConflictError(f"revision={revision} differs from stored revision={letter.revision}")
     await check_sendable(session, letter, now)
+    await check_letter_orders(session, letter, now)
 
     is_immediate = letter.send_at is None
     letter_service.mark_scheduled(letter, now)
@@ -68,9 +71,10 @@ async def cancel_letter(session: AsyncSession, sender_id: UUID, letter_id: UUID,
     return letter
 
 
-async def delete_draft(session: AsyncSession, sender_id: UUID, letter_id: UUID) -> None:
+async def delete_draft(session: AsyncSession, sender_id: UUID, letter_id: UUID, now: datetime) -> None:
     letter = await letter_service.lock_own_letter(session, sender_id, letter_id)
     letter_service.check_editable(letter)
+    await detach_letter_orders(session, letter_id, now)
     await session.delete(letter)
     await publish_event(session, [sender_id], letter_service.DRAFTS_TOPIC, letter_id)
 

@@ -13,6 +13,7 @@ from waxwing.delivery.recipients import is_recipient_reachable
 from waxwing.intimate_accounts import deliveries as account_deliveries
 from waxwing.letters import service as letter_service
 from waxwing.letters.models import Letter
+from waxwing.payments.attachments import deliver_letter_envelopes
 
 
 async def deliver_letters(session: AsyncSession, letter_ids: Sequence[UUID], now: datetime) -> None:
@@ -29,4 +30,5 @@ async def deliver_letters(session: AsyncSession, letter_ids: Sequence[UUID], now
     if reachable_ids:
         await account_deliveries.record_letters(session, account_ids, reachable_ids, now)
         await letter_service.mark_delivered(session, reachable_ids, now)
+        await deliver_letter_envelopes(session, reachable_ids, now)
         await announce_delivered_letters(session, reachable_ids, now)

@@ -50,6 +50,7 @@ def summarize_letter(
             "trigger": letter.trigger,
             "stamp": letter.stamp,
             "element_kinds": letter.element_kinds,
+            "attachment_kinds": letter.attachment_kinds,
             "sent_at": letter.sent_at,
             "send_at": letter.send_at,
             "delivered_at": letter.delivered_at,

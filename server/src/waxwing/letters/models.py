@@ -3,13 +3,14 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, func, select, text
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from waxwing.core.database import Base, Entity
 from waxwing.letters.elements import ElementKind
 from waxwing.letters.stationery import Paper, Stamp
+from waxwing.orders.models import PAID_STATES, Order, OrderKind
 
 
 class LetterState(StrEnum):
@@ -81,6 +82,13 @@ class Letter(Entity):
     send_at: Mapped[datetime | None]
     delivered_at: Mapped[datetime | None]
     opened_at: Mapped[datetime | None]
+
+    @declared_attr
+    @classmethod
+    def attachment_kinds(cls) -> Mapped[list[OrderKind]]:
+        """The kinds of the paid orders on the letter, read with its row."""
+        kinds = select(Order.kind).where(Order.letter_id == cls.id, Order.state.in_(PAID_STATES))
+        return column_property(func.array(kinds.correlate_except(Order).scalar_subquery()), expire_on_flush=False)
 
 
 class LetterElement(Base):

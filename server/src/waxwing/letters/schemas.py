@@ -12,6 +12,7 @@ from waxwing.letters.elements import Element, ElementKind
 from waxwing.letters.models import LetterState, OpeningTrigger, RecipientKind
 from waxwing.letters.stationery import Paper, Stamp
 from waxwing.media.schemas import MediaInfo
+from waxwing.orders.models import OrderKind
 from waxwing.users.schemas import UserSummary
 
 EARLIEST_SEND_AT = datetime(2000, 1, 1, tzinfo=UTC)
@@ -87,6 +88,7 @@ class LetterSummary(ApiModel):
     trigger: OpeningTrigger
     stamp: Stamp
     element_kinds: list[ElementKind]
+    attachment_kinds: list[OrderKind]
     sent_at: datetime
     send_at: datetime | None
     delivered_at: datetime | None

@@ -2,6 +2,7 @@ import httpx
 
 from waxwing.core.clock import SystemClock
 from waxwing.providers.email import SmtpEmailSender, SmtpSettings
+from waxwing.providers.payments import HttpPaymentGateway, PaymentGatewaySettings
 from waxwing.providers.push import ExpoPushService, ExpoPushSettings
 from waxwing.providers.registry import Providers
 from waxwing.providers.sms import HttpSmsSender, SmsGatewaySettings
@@ -16,6 +17,7 @@ def create_production_providers() -> Providers:
         clock=SystemClock(),
         email_sender=SmtpEmailSender(SmtpSettings()),
         media_storage=S3MediaStorage(S3Settings()),
+        payment_gateway=HttpPaymentGateway(PaymentGatewaySettings(), http_client),
         push_service=ExpoPushService(ExpoPushSettings(), http_client),
         sms_sender=HttpSmsSender(SmsGatewaySettings(), http_client),
     )

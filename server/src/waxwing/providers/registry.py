@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from waxwing.core.clock import Clock
 from waxwing.providers.email import EmailSender
+from waxwing.providers.payments import PaymentGateway
 from waxwing.providers.push import PushService
 from waxwing.providers.sms import SmsSender
 from waxwing.providers.storage import MediaStorage
@@ -16,3 +17,4 @@ class Providers:
     media_storage: MediaStorage
     sms_sender: SmsSender
     push_service: PushService
+    payment_gateway: PaymentGateway

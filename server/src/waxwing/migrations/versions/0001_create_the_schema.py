@@ -170,6 +170,74 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "payment",
+                "cardRefund",
+                "walletRefund",
+                "envelopeClaim",
+                "envelopeExpiry",
+                "withdrawal",
+                "payout",
+                "payoutReversal",
+                "forfeiture",
+                name="entrykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "debit_kind",
+            sa.Enum(
+                "gateway",
+                "order",
+                "wallet",
+                "withdrawal",
+                "forfeited",
+                name="accountkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("debit_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "credit_kind",
+            sa.Enum(
+                "gateway",
+                "order",
+                "wallet",
+                "withdrawal",
+                "forfeited",
+                name="accountkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("credit_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("wallet_user_id", sa.Uuid(), nullable=True),
+        sa.Column("counterparty_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_ledger_entries_amount")),
+        sa.ForeignKeyConstraint(["counterparty_id"], ["users.id"], name=op.f("fk_ledger_entries_counterparty_id")),
+        sa.ForeignKeyConstraint(["wallet_user_id"], ["users.id"], name=op.f("fk_ledger_entries_wallet_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        sa.UniqueConstraint("kind", "debit_id", "credit_id", name=op.f("uq_ledger_entries_kind_debit_id_credit_id")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_wallet_user_id_id"),
+        "ledger_entries",
+        ["wallet_user_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("wallet_user_id IS NOT NULL"),
+    )
+    op.create_table(
         "letters",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=False),
@@ -357,6 +425,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "wallets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("balance_cents", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("balance_cents >= 0", name=op.f("ck_wallets_balance")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallets_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_wallets")),
+    )
+    op.create_table(
+        "withdrawals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "paid", "failed", name="withdrawalstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("account_name", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_withdrawals_amount")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawals_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawals")),
+    )
+    op.create_index(op.f("ix_withdrawals_user_id_created_at"), "withdrawals", ["user_id", "created_at"], unique=False)
     op.create_table(
         "worries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -580,3 +675,132 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
     )
     op.create_index(op.f("ix_push_tokens_user_session_id"), "push_tokens", ["user_session_id"], unique=False)
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("gift", "physical", "envelope", name="orderkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "paid",
+                "shipped",
+                "delivered",
+                "failed",
+                "refunded",
+                name="orderstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("letter_id", sa.Uuid(), nullable=True),
+        sa.Column("gift_id", sa.Uuid(), nullable=True),
+        sa.Column("address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("carrier", sa.Text(), nullable=True),
+        sa.Column("tracking_number", sa.Text(), nullable=True),
+        sa.Column(
+            "failure_reason",
+            sa.Enum("declined", "timedOut", "cancelled", name="failurereason", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "refund_reason",
+            sa.Enum("removed", "latePayment", "fulfillmentFailed", name="refundreason", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "refund_destination",
+            sa.Enum("card", "wallet", name="refunddestination", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("(kind = 'gift') = (gift_id IS NOT NULL)", name=op.f("ck_orders_gift")),
+        sa.CheckConstraint("(state = 'refunded') = (refunded_at IS NOT NULL)", name=op.f("ck_orders_refund_time")),
+        sa.CheckConstraint("(state IN ('pending', 'failed')) = (paid_at IS NULL)", name=op.f("ck_orders_payment_time")),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_orders_amount")),
+        sa.ForeignKeyConstraint(["gift_id"], ["gifts.id"], name=op.f("fk_orders_gift_id")),
+        sa.ForeignKeyConstraint(["letter_id"], ["letters.id"], name=op.f("fk_orders_letter_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_orders_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("letter_id", "kind", name=op.f("uq_orders_letter_id_kind")),
+    )
+    op.create_index(
+        "ix_orders_pending", "orders", ["created_at"], unique=False, postgresql_where=sa.text("state = 'pending'")
+    )
+    op.create_index(op.f("ix_orders_user_id_created_at_id"), "orders", ["user_id", "created_at", "id"], unique=False)
+    op.create_table(
+        "red_envelopes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "unpaid",
+                "paid",
+                "active",
+                "exhausted",
+                "expired",
+                "refunded",
+                name="redenvelopestate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_reward", sa.Boolean(), nullable=False),
+        sa.Column("greeting", sa.Text(), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("share_count", sa.Integer(), nullable=False),
+        sa.Column("remaining_cents", sa.Integer(), nullable=False),
+        sa.Column("remaining_count", sa.Integer(), nullable=False),
+        sa.Column("refunded_cents", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("state <> 'active' OR expires_at IS NOT NULL", name=op.f("ck_red_envelopes_expiry_time")),
+        sa.CheckConstraint(
+            "remaining_cents >= 0 AND remaining_cents + refunded_cents <= total_cents",
+            name=op.f("ck_red_envelopes_balance"),
+        ),
+        sa.CheckConstraint("remaining_count BETWEEN 0 AND share_count", name=op.f("ck_red_envelopes_remaining_count")),
+        sa.CheckConstraint("share_count BETWEEN 1 AND total_cents", name=op.f("ck_red_envelopes_share_count")),
+        sa.ForeignKeyConstraint(["id"], ["orders.id"], name=op.f("fk_red_envelopes_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_red_envelopes")),
+    )
+    op.create_index(
+        "ix_red_envelopes_active",
+        "red_envelopes",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_table(
+        "red_envelope_claimants",
+        sa.Column("envelope_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["envelope_id"], ["red_envelopes.id"], name=op.f("fk_red_envelope_claimants_envelope_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_red_envelope_claimants_user_id")),
+        sa.PrimaryKeyConstraint("envelope_id", "user_id", name=op.f("pk_red_envelope_claimants")),
+    )
+    op.create_table(
+        "red_envelope_claims",
+        sa.Column("envelope_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_red_envelope_claims_amount")),
+        sa.ForeignKeyConstraint(["envelope_id"], ["red_envelopes.id"], name=op.f("fk_red_envelope_claims_envelope_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_red_envelope_claims_user_id")),
+        sa.PrimaryKeyConstraint("envelope_id", "user_id", name=op.f("pk_red_envelope_claims")),
+    )
