@@ -1,3 +1,4 @@
+import { useReminders } from '@/features/days/useReminders';
 import { usePushNotifications } from '@/features/notifications/usePushNotifications';
 import { useLocaleSync } from '@/features/profile/useLocaleSync';
 import { useLiveUpdates } from '@/features/session/useLiveUpdates';
@@ -7,5 +8,6 @@ export function SessionEffects() {
   useLocaleSync();
   useLiveUpdates();
   usePushNotifications();
+  useReminders();
   return null;
 }

@@ -1,0 +1,1 @@
+export { EditDayScreen as default } from '@/screens/days/EditDayScreen';

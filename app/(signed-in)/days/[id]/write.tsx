@@ -1,0 +1,1 @@
+export { ReminderTargetScreen as default } from '@/screens/days/ReminderTargetScreen';

@@ -1,0 +1,1 @@
+export { NewDayScreen as default } from '@/screens/days/NewDayScreen';
