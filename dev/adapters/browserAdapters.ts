@@ -9,11 +9,13 @@ import { shareTextToClipboard } from './clipboardTextSharing';
 import { indexedDbCacheStorage } from './indexedDbCacheStorage';
 import { indexedDbMediaFiles } from './indexedDbMediaFiles';
 import { serverClock } from './serverClock';
+import { captureSvgView } from './svgViewCapture';
 import { tabTokenStorage } from './tabTokenStorage';
 import { typedQrScanner } from './typedQrScanner';
 
 export const browserAdapters: DeviceAdapters = {
   cacheStorage: indexedDbCacheStorage,
+  captureView: captureSvgView,
   clock: serverClock,
   connectivity: browserConnectivity,
   fileSharing: browserFileSharing,

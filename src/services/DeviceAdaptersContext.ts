@@ -13,10 +13,12 @@ import type { NotificationService } from './notifications';
 import type { QrScanner } from './qrScanner';
 import type { ShareText } from './textSharing';
 import type { TokenStorage } from './tokenStorage';
+import type { CaptureView } from './viewCapture';
 
 /** The capabilities of the device. Product code imports only the types, and an entry point supplies the values. */
 export interface DeviceAdapters {
   cacheStorage: CacheStorage;
+  captureView: CaptureView;
   clock: Clock;
   connectivity: Connectivity;
   fileSharing: FileSharing;

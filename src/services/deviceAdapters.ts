@@ -10,9 +10,11 @@ import { expoNotificationService } from './notifications';
 import { cameraQrScanner } from './qrScanner';
 import { shareTextWithSystem } from './textSharing';
 import { secureTokenStorage } from './tokenStorage';
+import { captureNativeView } from './viewCapture';
 
 export const deviceAdapters: DeviceAdapters = {
   cacheStorage: fileCacheStorage,
+  captureView: captureNativeView,
   clock: systemClock,
   connectivity: netInfoConnectivity,
   fileSharing: expoFileSharing,
