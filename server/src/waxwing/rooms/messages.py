@@ -7,12 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.core.errors import InvalidRequestError
 from waxwing.core.text import LocalizedText
+from waxwing.core.visibility import Visibility
 from waxwing.friends.conditions import is_blocked_either_way
 from waxwing.realtime.events import publish_event
 from waxwing.rooms.conditions import IS_UNREAD
 from waxwing.rooms.models import Room, RoomMember, RoomMessage
 from waxwing.rooms.queries import get_membership
-from waxwing.rooms.service import ROOMS_TOPIC, enqueue_room_pushes, lock_room
+from waxwing.rooms.service import ROOMS_TOPIC, enqueue_room_pushes, lock_room, publish_room_change
 from waxwing.users.models import User
 
 MESSAGE_RECEIVED = LocalizedText(en="{nickname} wrote in “{room_name}”", zh="{nickname} 在“{room_name}”发了消息")
@@ -69,3 +70,9 @@ async def mark_read(session: AsyncSession, room_id: UUID, user_id: UUID, sequenc
         .filter_by(room_id=room_id, user_id=user_id)
         .values(read_sequence=func.greatest(RoomMember.read_sequence, func.least(sequence, last_sequence)))
     )
+
+
+async def set_message_visibility(session: AsyncSession, message_id: UUID, visibility: Visibility) -> None:
+    message = await session.get_one(RoomMessage, message_id)
+    message.visibility = visibility
+    await publish_room_change(session, message.room_id)

@@ -38,7 +38,15 @@ def create_message_view(message: RoomMessage, author: User) -> RoomMessageView:
 
 
 def select_readable_messages(user_id: UUID) -> Select[RoomMessage]:
-    return select(RoomMessage).join(RoomMember, IS_READABLE).where(RoomMember.user_id == user_id)
+    return select(RoomMessage).join_from(RoomMessage, RoomMember, IS_READABLE).where(RoomMember.user_id == user_id)
+
+
+async def get_visible_message(session: AsyncSession, message_id: UUID, viewer_id: UUID) -> RoomMessage:
+    statement = select_readable_messages(viewer_id).where(RoomMessage.id == message_id)
+    message: RoomMessage | None = await session.scalar(statement)
+    if message is None:
+        raise NotFoundError(f"message_id={message_id} is not visible to the caller")
+    return message
 
 
 async def list_messages(
@@ -48,7 +56,7 @@ async def list_messages(
     statement = (
         select_readable_messages(user_id)
         .add_columns(User)
-        .join(User, User.id == RoomMessage.author_id)
+        .join_from(RoomMessage, User, User.id == RoomMessage.author_id)
         .where(RoomMessage.room_id == room_id)
     )
     rows, next_cursor = await fetch_page(session, statement, [RoomMessage.sequence], page)

@@ -91,3 +91,13 @@ async def list_answers(session: AsyncSession, worry: Worry, viewer_id: UUID, pag
     statement = select_visible_answers(worry, viewer_id).add_columns(User).join(User, User.id == Answer.author_id)
     rows, next_cursor = await fetch_page(session, statement, [Answer.created_at, Answer.id], page, is_descending=False)
     return Page(items=[create_answer_view(row.Answer, row.User, viewer_id) for row in rows], next_cursor=next_cursor)
+
+
+async def get_visible_answer(session: AsyncSession, answer_id: UUID, viewer_id: UUID) -> Answer:
+    worry = await session.scalar(select_visible_worries(viewer_id).join(Answer).where(Answer.id == answer_id))
+    answer: Answer | None = None
+    if worry:
+        answer = await session.scalar(select_visible_answers(worry, viewer_id).where(Answer.id == answer_id))
+    if answer is None:
+        raise NotFoundError(f"answer_id={answer_id} is not visible to the caller")
+    return answer

@@ -117,3 +117,18 @@ async def thank_answer(session: AsyncSession, worry: Worry, answer_id: UUID, now
     answer.is_thanked = True
     enqueue_worry_pushes(session, worry, [answer.author_id], ANSWER_THANKED, now)
     await publish_worry_change(session, worry)
+
+
+async def set_worry_visibility(session: AsyncSession, worry_id: UUID, visibility: Visibility) -> None:
+    worry = await session.get_one(Worry, worry_id)
+    worry.visibility = visibility
+    await publish_worry_change(session, worry)
+
+
+async def set_answer_visibility(session: AsyncSession, answer_id: UUID, visibility: Visibility) -> None:
+    answer = await session.get_one(Answer, answer_id)
+    # Every writer locks the worry before its answers.
+    worry = await session.get_one(Worry, answer.worry_id, with_for_update=True)
+    answer.visibility = visibility
+    await refresh_answer_count(session, worry.id)
+    await publish_event(session, [worry.author_id, answer.author_id], WORRIES_TOPIC, worry.id)
