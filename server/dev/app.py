@@ -16,6 +16,7 @@ def create_dev_app(environment: DevEnvironment) -> FastAPI:
     app.include_router(console.router, include_in_schema=False)
     app.include_router(storage.router, include_in_schema=False)
     environment.payment_service.mount_on(app)
+    environment.fulfillment_provider.mount_on(app)
     # The browser preview has an origin of its own. A phone needs no CORS.
     app.add_middleware(
         CORSMiddleware, allow_origin_regex=LOOPBACK_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]

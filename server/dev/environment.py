@@ -9,6 +9,7 @@ from pydantic import SecretStr
 
 from dev.database import truncate_tables
 from dev.fakes.clock import AdjustableClock
+from dev.fakes.fulfillment import FakeFulfillmentProvider
 from dev.fakes.inbox import FakeInbox
 from dev.fakes.payments import FakePaymentService
 from dev.fakes.push import FakePushService
@@ -26,6 +27,7 @@ class DevEnvironment:
     def __init__(self, database_url: str, public_url: str, data_directory: Path) -> None:
         self.data_directory = data_directory
         self.clock = AdjustableClock()
+        self.fulfillment_provider = FakeFulfillmentProvider(public_url)
         self.inbox = FakeInbox()
         self.media_storage = LocalMediaStorage(data_directory / "storage", public_url)
         self.push_service = FakePushService()
@@ -42,6 +44,7 @@ class DevEnvironment:
         providers = Providers(
             clock=self.clock,
             email_sender=self.inbox,
+            fulfillment_service=self.fulfillment_provider.create_service(),
             media_storage=self.media_storage,
             sms_sender=self.inbox,
             push_service=self.push_service,
@@ -52,6 +55,7 @@ class DevEnvironment:
     async def reset(self) -> None:
         await truncate_tables(self.context.engine)
         self.clock.offset = timedelta()
+        self.fulfillment_provider.reset()
         self.inbox.reset()
         self.media_storage.reset()
         self.push_service.reset()

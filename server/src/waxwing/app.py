@@ -15,6 +15,7 @@ from waxwing.core.regions import list_regions
 from waxwing.delivery.router import router as delivery_router
 from waxwing.exports.router import router as exports_router
 from waxwing.friends.router import router as friends_router
+from waxwing.fulfillment.router import router as fulfillment_router
 from waxwing.gallery.router import router as gallery_router
 from waxwing.gifts.router import router as gifts_router
 from waxwing.important_days.router import router as important_days_router
@@ -45,6 +46,7 @@ ROUTERS = [
     drafts_router,
     exports_router,
     friends_router,
+    fulfillment_router,
     gallery_router,
     gifts_router,
     important_days_router,

@@ -2,8 +2,9 @@
 
 import typer
 
-from waxwing.cli import ledger, processes
+from waxwing.cli import gifts, ledger, processes
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 cli.add_typer(processes.commands)
+cli.add_typer(gifts.commands)
 cli.add_typer(ledger.commands)

@@ -78,6 +78,8 @@ class Order(Entity):
 
     created_at: Mapped[datetime]
     paid_at: Mapped[datetime | None]
+    # When the delivery of its letter released a gift or print to the fulfilment provider.
+    fulfillment_started_at: Mapped[datetime | None]
     shipped_at: Mapped[datetime | None]
     delivered_at: Mapped[datetime | None]
     failed_at: Mapped[datetime | None]

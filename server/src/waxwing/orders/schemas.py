@@ -25,6 +25,7 @@ class OrderDetail(ApiModel):
     created_at: datetime
     expires_at: datetime
     paid_at: datetime | None
+    fulfillment_started_at: datetime | None
     shipped_at: datetime | None
     delivered_at: datetime | None
     failed_at: datetime | None

@@ -2,6 +2,7 @@ import httpx
 
 from waxwing.core.clock import SystemClock
 from waxwing.providers.email import SmtpEmailSender, SmtpSettings
+from waxwing.providers.fulfillment import FulfillmentSettings, HttpFulfillmentService
 from waxwing.providers.payments import HttpPaymentGateway, PaymentGatewaySettings
 from waxwing.providers.push import ExpoPushService, ExpoPushSettings
 from waxwing.providers.registry import Providers
@@ -16,6 +17,7 @@ def create_production_providers() -> Providers:
     return Providers(
         clock=SystemClock(),
         email_sender=SmtpEmailSender(SmtpSettings()),
+        fulfillment_service=HttpFulfillmentService(FulfillmentSettings(), http_client),
         media_storage=S3MediaStorage(S3Settings()),
         payment_gateway=HttpPaymentGateway(PaymentGatewaySettings(), http_client),
         push_service=ExpoPushService(ExpoPushSettings(), http_client),

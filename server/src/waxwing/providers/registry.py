@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from waxwing.core.clock import Clock
 from waxwing.providers.email import EmailSender
+from waxwing.providers.fulfillment import FulfillmentService
 from waxwing.providers.payments import PaymentGateway
 from waxwing.providers.push import PushService
 from waxwing.providers.sms import SmsSender
@@ -14,6 +15,7 @@ class Providers:
 
     clock: Clock
     email_sender: EmailSender
+    fulfillment_service: FulfillmentService
     media_storage: MediaStorage
     sms_sender: SmsSender
     push_service: PushService
