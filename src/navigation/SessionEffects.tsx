@@ -1,4 +1,5 @@
 import { useReminders } from '@/features/days/useReminders';
+import { useOfflineLetters } from '@/features/letters/useOfflineLetters';
 import { usePushNotifications } from '@/features/notifications/usePushNotifications';
 import { useLocaleSync } from '@/features/profile/useLocaleSync';
 import { useLiveUpdates } from '@/features/session/useLiveUpdates';
@@ -9,5 +10,6 @@ export function SessionEffects() {
   useLiveUpdates();
   usePushNotifications();
   useReminders();
+  useOfflineLetters();
   return null;
 }

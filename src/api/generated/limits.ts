@@ -9,6 +9,7 @@ export const AVATAR_COLOR_COUNT = 6;
 export const MAX_LETTER_ELEMENTS = 60;
 export const MAX_LETTER_CHARACTERS = 20000;
 export const MAX_CAPTION_CHARACTERS = 80;
+export const MAX_SEARCH_CHARACTERS = 100;
 export const MAX_LETTER_PHOTOS = 9;
 export const MAX_LETTER_AUDIO_SECONDS = 180;
 export const MAX_LETTER_VIDEO_SECONDS = 60;

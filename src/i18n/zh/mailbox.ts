@@ -1,6 +1,42 @@
 export const mailbox = {
-  emptyTitle: '还没有信，写下第一封吧',
+  waiting_other: '有 {{count, number}} 封信等你拆开',
+  tabs: { all: '全部', received: '收到的', sent: '寄出的', scheduled: '定时' },
+  unread: '未读',
+  openedOn: '已拆开 · {{date}}',
+  emptyTitles: {
+    all: '还没有信，写下第一封吧',
+    received: '还没有收到信',
+    sent: '还没有寄出过信',
+    scheduled: '没有在路上的信',
+  },
+  emptyMessage: '写给朋友，或写给一年后的自己。',
+  emptyMessageWithoutFriends: '写给一年后的自己，或用链接、纸质信寄给任何人。',
+  emptyScheduledMessage: '今天写下，自己决定何时送达：明天清晨，或二十年后。',
   write: '写一封信',
+  writeToFutureMe: '写给未来的我',
+  addFriend: '添加好友',
+  types: {
+    handwriting: '手写',
+    photo: '照片',
+    audio: '语音',
+    video: '视频',
+    music: '音乐',
+    scheduled: '定时寄出',
+    envelope: '红包',
+    gift: '礼物',
+    physical: '纸质信',
+    link: '通过链接寄出',
+    intimate: '亲密账户',
+  },
+  search: {
+    title: '搜索信件',
+    placeholder: '名字，或你记得的字句',
+    clear: '清空搜索',
+    introTitle: '找一封信',
+    introMessage: '按寄信人、收信人或信的内容搜索，也可以组合使用。',
+    emptyTitle: '没有找到相关的信',
+    emptyMessage: '试试更少的关键词。未拆封的信只能按寄信人的名字找到。',
+  },
 };
 
 export const mailboxErrors = {};

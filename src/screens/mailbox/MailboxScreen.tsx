@@ -1,34 +1,64 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Bird } from '@/components/artwork/Bird';
-import { EmptyState } from '@/components/feedback/EmptyState';
+import type { MailboxFilter } from '@/api/generated/types.gen';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { Screen } from '@/components/layout/Screen';
-import { ListRow } from '@/components/ListRow';
 import { PaginatedList } from '@/components/PaginatedList';
-import { useMailbox } from '@/features/letters/queries';
-import { getDisplayName } from '@/features/profile/displayName';
+import { TabStrip } from '@/components/TabStrip';
+import { useMailbox, useUnreadCount } from '@/features/letters/queries';
+import { formatDate } from '@/i18n/format';
+import { useNow } from '@/services/clock';
+import { spacing } from '@/theme';
+
+import { EmptyMailbox } from './EmptyMailbox';
+import { LetterRow } from './LetterRow';
+import { MailboxActions } from './MailboxActions';
+import { MailboxPrompts } from './MailboxPrompts';
+import { ScheduledList } from './ScheduledList';
+
+const TABS = ['all', 'received', 'sent', 'scheduled'] as const;
+type MailboxTab = (typeof TABS)[number];
 
 export function MailboxScreen() {
   const { t } = useTranslation();
-  const mailbox = useMailbox('all');
+  const now = useNow();
+  const unreadCount = useUnreadCount();
+  const [selectedTab, setSelectedTab] = useState<MailboxTab>('all');
+
   return (
     <Screen>
-      <PaginatedList
-        query={mailbox}
-        header={<PageTitle title={t('common.tabs.mailbox')} />}
-        renderItem={(letter) => (
-          <ListRow title={getDisplayName(letter.sender)} subtitle={letter.excerpt ?? undefined} />
-        )}
-        emptyState={
-          <EmptyState
-            picture={<Bird size={120} />}
-            title={t('mailbox.emptyTitle')}
-            action={{ label: t('mailbox.write'), onPress: () => router.push('/compose') }}
-          />
-        }
-      />
+      <View style={styles.header}>
+        <PageTitle
+          title={t('common.tabs.mailbox')}
+          subtitle={unreadCount > 0 ? t('mailbox.waiting', { count: unreadCount }) : formatDate(now, 'weekdayAndDay')}
+          actions={<MailboxActions />}
+        />
+        <TabStrip<MailboxTab>
+          tabs={TABS.map((value) => ({ value, label: t(`mailbox.tabs.${value}`) }))}
+          selectedValue={selectedTab}
+          onSelect={setSelectedTab}
+        />
+      </View>
+      {selectedTab === 'scheduled' ? (
+        <ScheduledList />
+      ) : (
+        <DeliveredList key={selectedTab} filter={selectedTab} now={now} />
+      )}
     </Screen>
   );
 }
+
+function DeliveredList({ filter, now }: { filter: MailboxFilter; now: Date }) {
+  return (
+    <PaginatedList
+      query={useMailbox(filter)}
+      header={filter === 'all' ? <MailboxPrompts /> : undefined}
+      renderItem={(letter) => <LetterRow letter={letter} now={now} />}
+      emptyState={<EmptyMailbox filter={filter} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: spacing.gutter } });

@@ -12,6 +12,7 @@ from waxwing.core.text import truncate_characters
 from waxwing.letters.elements import ELEMENT_ADAPTER, Element, ElementKind, MediaElement, extract_plain_text
 from waxwing.letters.models import Letter, LetterElement
 from waxwing.letters.schemas import LetterBody
+from waxwing.letters.search_text import store_search_text
 from waxwing.media.models import Media
 from waxwing.media.schemas import MediaInfo
 
@@ -49,6 +50,7 @@ async def store_elements(session: AsyncSession, letter: Letter, elements: list[E
     letter.title = truncate_characters(lines[0], MAX_TITLE_CHARACTERS) if lines else ""
     letter.excerpt = truncate_characters(" ".join(lines), MAX_EXCERPT_CHARACTERS)
     letter.element_kinds = list(dict.fromkeys(element.kind for element in elements))
+    await store_search_text(session, letter.id, elements)
     await session.execute(delete(LetterElement).where(LetterElement.letter_id == letter.id))
     session.add_all(
         LetterElement(

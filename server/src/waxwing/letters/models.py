@@ -119,3 +119,12 @@ class MailboxEntry(Base):
     is_received: Mapped[bool]
     is_unread: Mapped[bool]
     delivered_at: Mapped[datetime]
+
+
+class LetterSearchText(Base):
+    """A letter's text as search compares it. It is apart from `Letter`, so that lists and delivery keep narrow rows."""
+
+    __tablename__ = "letter_search_texts"
+
+    letter_id: Mapped[UUID] = mapped_column(ForeignKey("letters.id", ondelete="CASCADE"), primary_key=True)
+    normalized_text: Mapped[str]

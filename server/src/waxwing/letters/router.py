@@ -4,8 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from waxwing.context import DatabaseSession, Now
+from waxwing.core.limits import MAX_SEARCH_CHARACTERS
 from waxwing.core.pagination import Page, Pagination
-from waxwing.letters import mailbox, service
+from waxwing.letters import mailbox, search, service
 from waxwing.letters.schemas import LetterDetail, LetterSummary, MailboxFilter, UnreadCount
 from waxwing.users.dependencies import CurrentUser
 
@@ -30,6 +31,16 @@ async def get_unread_count(user: CurrentUser, session: DatabaseSession) -> Unrea
 @router.get("/mailbox/scheduled")
 async def list_scheduled_letters(user: CurrentUser, session: DatabaseSession, page: Pagination) -> Page[LetterSummary]:
     return await mailbox.list_scheduled_letters(session, user.id, page)
+
+
+@router.get("/mailbox/search")
+async def search_mailbox(
+    query: Annotated[str, Query(max_length=MAX_SEARCH_CHARACTERS)],
+    user: CurrentUser,
+    session: DatabaseSession,
+    page: Pagination,
+) -> Page[LetterSummary]:
+    return await search.search_mailbox(session, user.id, query, page)
 
 
 @router.get("/letters/{letter_id}")

@@ -17,6 +17,7 @@ class Motif(StrEnum):
     ENVELOPE_BACK = "envelope-back"
     ENVELOPE_FLAP = "envelope-flap"
     ENVELOPE_FRONT = "envelope-front"
+    ENVELOPE_LINING = "envelope-lining"
     FLYING_BIRD = "flying-bird"
     FLYING_BIRD_WING = "flying-bird-wing"
     PETAL = "petal"

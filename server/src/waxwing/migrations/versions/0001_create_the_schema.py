@@ -634,6 +634,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_letter_elements_media_key"), "letter_elements", ["media_key"], unique=False)
     op.create_table(
+        "letter_search_texts",
+        sa.Column("letter_id", sa.Uuid(), nullable=False),
+        sa.Column("normalized_text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["letter_id"], ["letters.id"], name=op.f("fk_letter_search_texts_letter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("letter_id", name=op.f("pk_letter_search_texts")),
+    )
+    op.create_table(
         "mailbox_entries",
         sa.Column("letter_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,5 @@
+// Metro turns an imported asset into its numeric module id.
+declare module '*.m4a' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { MailboxFilter } from '@/api/generated/types.gen';
+import { BirdOnEnvelope } from '@/components/artwork/BirdOnEnvelope';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { usePageItems } from '@/components/PaginatedList';
+import { useFriends } from '@/features/friends/queries';
+
+export function EmptyMailbox({ filter }: { filter: MailboxFilter }) {
+  const { t } = useTranslation();
+  const hasFriends = usePageItems(useFriends().data).length > 0;
+  const futureMeAction = {
+    label: t('mailbox.writeToFutureMe'),
+    onPress: () => router.push('/compose?recipientKind=self'),
+  };
+
+  return (
+    <EmptyState
+      picture={<BirdOnEnvelope />}
+      title={t(`mailbox.emptyTitles.${filter}`)}
+      message={hasFriends ? t('mailbox.emptyMessage') : t('mailbox.emptyMessageWithoutFriends')}
+      action={hasFriends ? { label: t('mailbox.write'), onPress: () => router.push('/compose') } : futureMeAction}
+      secondaryAction={
+        hasFriends ? futureMeAction : { label: t('mailbox.addFriend'), onPress: () => router.push('/friends') }
+      }
+    />
+  );
+}
