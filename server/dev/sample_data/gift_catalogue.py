@@ -1,14 +1,13 @@
 import asyncio
 from functools import cache
 from pathlib import Path
-from tempfile import NamedTemporaryFile
 
 from fpdf import FPDF
 
 from dev.environment import DevEnvironment
+from dev.sample_data.media import ingest_bytes
 from waxwing.gifts.catalogue import NewGift, add_gift
 from waxwing.gifts.models import Gift
-from waxwing.media.service import ingest_media
 from waxwing.printing.page_images import render_page_images
 
 PICTURE_DIRECTORY = Path(__file__).with_name("gift_pictures")
@@ -92,10 +91,7 @@ def render_picture(sku: str) -> bytes:
 
 
 async def create_sample_gift(environment: DevEnvironment, new_gift: NewGift) -> Gift:
-    with NamedTemporaryFile() as picture_file:
-        picture_file.write(render_picture(new_gift.sku))
-        picture_file.flush()
-        media = await ingest_media(environment.context, None, Path(picture_file.name))
+    media = await ingest_bytes(environment, None, render_picture(new_gift.sku))
     async with environment.context.session_factory.begin() as session:
         return await add_gift(session, new_gift, media.key, environment.clock.now())
 

@@ -42,8 +42,10 @@ STICKER_SIZE, STICKERS_PER_ROW = 22, 4
 def encode_for_print(image: Image.Image, width: float, height: float) -> BytesIO:
     """Return image at no more than 300 dpi for the given size, as PNG if it has transparency and JPEG otherwise."""
     has_transparency = image.has_transparency_data
-    scaled_image = image.convert("RGBA" if has_transparency else "RGB")
-    scaled_image.thumbnail((ceil(width * PIXELS_PER_MILLIMETER), ceil(height * PIXELS_PER_MILLIMETER)))
+    print_width, print_height = ceil(width * PIXELS_PER_MILLIMETER), ceil(height * PIXELS_PER_MILLIMETER)
+    scaled_image = image.convert("RGBA" if has_transparency else "RGB").resize(
+        (min(image.width, print_width), min(image.height, print_height))
+    )
     output = BytesIO()
     scaled_image.save(output, "PNG" if has_transparency else "JPEG", quality=JPEG_QUALITY)
     return output
