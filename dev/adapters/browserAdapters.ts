@@ -8,6 +8,7 @@ import { browserNotifications } from './browserNotifications';
 import { shareTextToClipboard } from './clipboardTextSharing';
 import { indexedDbCacheStorage } from './indexedDbCacheStorage';
 import { indexedDbMediaFiles } from './indexedDbMediaFiles';
+import { openCheckoutInPopup } from './popupCheckout';
 import { serverClock } from './serverClock';
 import { captureSvgView } from './svgViewCapture';
 import { tabTokenStorage } from './tabTokenStorage';
@@ -23,6 +24,7 @@ export const browserAdapters: DeviceAdapters = {
   mediaFiles: indexedDbMediaFiles,
   mediaPicker: browserMediaPicker,
   notifications: browserNotifications,
+  openCheckout: openCheckoutInPopup,
   qrScanner: typedQrScanner,
   shareText: shareTextToClipboard,
   tokenStorage: tabTokenStorage,

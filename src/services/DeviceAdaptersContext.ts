@@ -3,6 +3,7 @@ import { type ComponentType, createContext } from 'react';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import type { CacheStorage } from './cacheStorage';
+import type { OpenCheckout } from './checkout';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { FileSharing } from './fileSharing';
@@ -26,6 +27,7 @@ export interface DeviceAdapters {
   mediaFiles: MediaFiles;
   mediaPicker: MediaPicker;
   notifications: NotificationService;
+  openCheckout: OpenCheckout;
   qrScanner: QrScanner;
   shareText: ShareText;
   tokenStorage: TokenStorage;

@@ -1,4 +1,5 @@
 import { fileCacheStorage } from './cacheStorage';
+import { openCheckoutInBrowser } from './checkout';
 import { systemClock } from './clock';
 import { netInfoConnectivity } from './connectivity';
 import type { DeviceAdapters } from './DeviceAdaptersContext';
@@ -22,6 +23,7 @@ export const deviceAdapters: DeviceAdapters = {
   mediaFiles: expoMediaFiles,
   mediaPicker: expoMediaPicker,
   notifications: expoNotificationService,
+  openCheckout: openCheckoutInBrowser,
   qrScanner: cameraQrScanner,
   shareText: shareTextWithSystem,
   tokenStorage: secureTokenStorage,

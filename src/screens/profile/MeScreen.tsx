@@ -4,6 +4,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { FriendsRow } from '@/features/friends/FriendsRow';
 import { useProfile } from '@/features/profile/queries';
+import { WalletCard } from '@/features/wallet/WalletCard';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 import { ProfileHeader } from './ProfileHeader';
@@ -19,6 +20,7 @@ export function MeScreen() {
       <ScrollBody refreshControl={refreshControl}>
         {profile && <ProfileHeader profile={profile} />}
         <ProfileStatistics />
+        <WalletCard opensWallet />
         <FriendsRow />
       </ScrollBody>
     </Screen>

@@ -26,8 +26,8 @@ def describe_entry(
 ) -> WalletEntry:
     is_credit = entry.credit_kind is AccountKind.WALLET
     return WalletEntry(
-        id=entry.id,
-        kind=entry.kind,
+        id=str(entry.id),
+        kind=entry.kind.value,
         amount_cents=entry.amount_cents if is_credit else -entry.amount_cents,
         reference_id=entry.debit_id if is_credit else entry.credit_id,
         counterparty=UserSummary.model_validate(counterparty) if counterparty else None,

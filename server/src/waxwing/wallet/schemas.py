@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -8,7 +8,7 @@ from waxwing.core.limits import MAX_PAYOUT_ACCOUNT_CHARACTERS, MAX_WITHDRAWAL_CE
 from waxwing.core.schemas import ApiModel
 from waxwing.core.text import create_text_validator
 from waxwing.users.schemas import UserSummary
-from waxwing.wallet.models import EntryKind, WithdrawalState
+from waxwing.wallet.models import WithdrawalState
 
 
 class WalletBalance(ApiModel):
@@ -33,8 +33,8 @@ class WithdrawalSummary(ApiModel):
 
 
 class WalletEntry(ApiModel):
-    id: int
-    kind: EntryKind
+    id: str
+    kind: Literal["envelopeClaim", "envelopeExpiry", "walletRefund", "withdrawal", "payoutReversal", "forfeiture"]
     # Negative when money left the wallet.
     amount_cents: int
     # The id of the order, red envelope or withdrawal.

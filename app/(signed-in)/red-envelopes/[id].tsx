@@ -1,0 +1,1 @@
+export { RedEnvelopeScreen as default } from '@/screens/redEnvelopes/RedEnvelopeScreen';
