@@ -55,11 +55,16 @@ export const worries = {
   reward: 'Red envelope',
   rewardAll: 'Share a red envelope',
   rewardAllHint: 'Among everyone who answered. You stay anonymous.',
-  rewardedAnswer: 'Red envelope sent',
-  sharedReward: 'For everyone who answered',
-  answerReward: 'For this answer',
+  thankedByYou: 'You said thanks',
+  answerSent: 'Sent',
+  answerRewardHint:
+    'Only this answer’s writer can claim it, and you stay anonymous. After {{hours}} hours, what’s unclaimed returns to your wallet.',
+  sharedRewardHint:
+    'Those who have answered so far each draw a random share, and you stay anonymous. After {{hours}} hours, what’s unclaimed returns to your wallet.',
 } as const;
 
 export const worriesErrors = {
+  rewards_disabled: 'Red envelopes aren’t available in Blue bird.',
+  too_few_claimants: 'There are more shares than people who answered.',
   worry_resolved: 'This worry has been resolved, so it takes no more answers.',
 } as const;

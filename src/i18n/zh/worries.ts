@@ -49,11 +49,14 @@ export const worries = {
   reward: '发红包',
   rewardAll: '发一个拼手气红包',
   rewardAllHint: '分给所有回答的人，你依然匿名。',
-  rewardedAnswer: '已发红包',
-  sharedReward: '送给所有回答的人',
-  answerReward: '送给这条回答',
+  thankedByYou: '你已感谢',
+  answerSent: '已发送',
+  answerRewardHint: '只有这条回答的作者能领取，你依然匿名。{{hours}} 小时后，未领取的金额会退回你的钱包。',
+  sharedRewardHint: '目前回答过的人各领随机一份，你依然匿名。{{hours}} 小时后，未领取的金额会退回你的钱包。',
 };
 
 export const worriesErrors = {
+  rewards_disabled: '青鸟暂不支持发红包。',
+  too_few_claimants: '红包个数不能多于回答的人数。',
   worry_resolved: '这个烦恼已经解决，不再接收回答。',
 };

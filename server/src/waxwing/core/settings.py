@@ -22,6 +22,8 @@ class Settings(DatabaseSettings):
     print_fee_cents: int = Field(gt=0)
     media_quota_bytes: int = Field(default=5_000_000_000, gt=0)
     font_directory: Annotated[Path, AfterValidator(validate_font_directory)]
+    # App stores differ on whether users may send each other money for content.
+    are_rewards_enabled: bool = True
     # Comma-separated words and phrases that public text may not contain.
     blocked_words: str = ""
     crisis_help_url: str = Field(default="https://findahelpline.com", pattern=r"^https://")

@@ -18,6 +18,8 @@ from waxwing.payments.letter_state import check_envelope_recipient, lock_order_w
 from waxwing.payments.schemas import EnvelopeItem, GiftItem, LetterItem, OrderInput
 from waxwing.realtime.events import publish_event
 from waxwing.red_envelopes.service import create_envelope_order, refund_envelope
+from waxwing.worries.rewards import create_reward_order
+from waxwing.worries.schemas import RewardItem
 
 
 async def create_order(
@@ -28,7 +30,10 @@ async def create_order(
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(body.id)))))
     if await session.get(Order, body.id):
         return
-    await create_letter_order(session, settings, user_id, body.id, body.item, now)
+    if isinstance(body.item, RewardItem):
+        await create_reward_order(session, settings, user_id, body.id, body.item, now)
+    else:
+        await create_letter_order(session, settings, user_id, body.id, body.item, now)
     await publish_event(session, [user_id], ORDERS_TOPIC, body.id)
 
 

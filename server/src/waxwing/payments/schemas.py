@@ -7,6 +7,7 @@ from waxwing.core.schemas import ApiModel
 from waxwing.gifts.addresses import PostalAddress
 from waxwing.gifts.schemas import GiftSummary
 from waxwing.red_envelopes.schemas import EnvelopeTerms
+from waxwing.worries.schemas import RewardItem
 
 
 class EnvelopeItem(EnvelopeTerms):
@@ -33,7 +34,7 @@ LetterItem = EnvelopeItem | GiftItem | PhysicalItem
 class OrderInput(ApiModel):
     # Chosen by the app. A repeated id returns the first order.
     id: UUID
-    item: Annotated[LetterItem, Field(discriminator="kind")]
+    item: Annotated[LetterItem | RewardItem, Field(discriminator="kind")]
 
 
 class Checkout(ApiModel):

@@ -55,3 +55,4 @@ class ServerConfig(ApiModel):
     support_email: str
     public_url: str
     crisis_help_url: str
+    are_rewards_enabled: bool

@@ -46,3 +46,14 @@ class HiddenWorry(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     worry_id: Mapped[UUID] = mapped_column(ForeignKey("worries.id", ondelete="CASCADE"), primary_key=True, index=True)
+
+
+class WorryReward(Base):
+    """Places an envelope in a thread. The envelope stays claimable if the worry or answer is deleted."""
+
+    __tablename__ = "worry_rewards"
+
+    envelope_id: Mapped[UUID] = mapped_column(ForeignKey("red_envelopes.id"), primary_key=True)
+    worry_id: Mapped[UUID] = mapped_column(ForeignKey("worries.id", ondelete="CASCADE"), index=True)
+    # None for an envelope shared among everyone who answered.
+    answer_id: Mapped[UUID | None] = mapped_column(ForeignKey("answers.id", ondelete="CASCADE"), index=True)

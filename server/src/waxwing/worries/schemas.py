@@ -1,11 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
-from waxwing.core.limits import MAX_SHORT_TEXT_CHARACTERS
+from pydantic import Field
+
+from waxwing.core.limits import MAX_ENVELOPE_SHARES, MAX_SHORT_TEXT_CHARACTERS
 from waxwing.core.schemas import ApiModel
 from waxwing.core.text import create_text_validator
+from waxwing.red_envelopes.schemas import EnvelopeTerms
 from waxwing.users.schemas import UserSummary
 
 
@@ -33,6 +36,11 @@ class WorryView(ApiModel):
     created_at: datetime
 
 
+class WorryDetail(WorryView):
+    # The number of people who could claim a shared reward.
+    answerer_count: int
+
+
 class AnswerView(ApiModel):
     id: UUID
     # None for a reply by the worry's author.
@@ -46,3 +54,16 @@ class AnswerView(ApiModel):
 
 class UnansweredWorryCount(ApiModel):
     worry_count: int
+
+
+class RewardItem(EnvelopeTerms):
+    kind: Literal["reward"]
+    worry_id: UUID
+    # None shares the envelope among everyone who answered.
+    answer_id: UUID | None
+    share_count: int = Field(ge=1, le=MAX_ENVELOPE_SHARES)
+
+
+class RewardView(ApiModel):
+    envelope_id: UUID
+    answer_id: UUID | None

@@ -814,3 +814,19 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_red_envelope_claims_user_id")),
         sa.PrimaryKeyConstraint("envelope_id", "user_id", name=op.f("pk_red_envelope_claims")),
     )
+    op.create_table(
+        "worry_rewards",
+        sa.Column("envelope_id", sa.Uuid(), nullable=False),
+        sa.Column("worry_id", sa.Uuid(), nullable=False),
+        sa.Column("answer_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["answer_id"], ["answers.id"], name=op.f("fk_worry_rewards_answer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["envelope_id"], ["red_envelopes.id"], name=op.f("fk_worry_rewards_envelope_id")),
+        sa.ForeignKeyConstraint(
+            ["worry_id"], ["worries.id"], name=op.f("fk_worry_rewards_worry_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("envelope_id", name=op.f("pk_worry_rewards")),
+    )
+    op.create_index(op.f("ix_worry_rewards_answer_id"), "worry_rewards", ["answer_id"], unique=False)
+    op.create_index(op.f("ix_worry_rewards_worry_id"), "worry_rewards", ["worry_id"], unique=False)
