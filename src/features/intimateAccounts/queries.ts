@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   activateIntimateAccountMutation,
@@ -10,13 +10,15 @@ import {
   deleteIntimateEntryMutation,
   dismissChildOfferMutation,
   getIntimateAccountOptions,
+  getIntimateAccountQueryKey,
   listIntimateAccountsInfiniteOptions,
   listIntimateEntriesInfiniteOptions,
   restoreIntimateLetterMutation,
+  sendHeartMutation,
   undoActivationMutation,
   updateIntimateAccountMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
-import type { IntimateAccountSummary } from '@/api/generated/types.gen';
+import type { IntimateAccountDetail, IntimateAccountSummary } from '@/api/generated/types.gen';
 import { CURSOR_PAGINATION, PERSISTED } from '@/api/queryClient';
 import { usePageItems } from '@/components/PaginatedList';
 
@@ -24,6 +26,7 @@ const ACCOUNT_TAGS = ['intimateAccounts'];
 // A day shows the name of its account, and drops it once the account is closed or deleted.
 const ACCOUNT_AND_DAY_TAGS = [...ACCOUNT_TAGS, 'importantDays'];
 const ACCOUNT_AND_LETTER_TAGS = [...ACCOUNT_TAGS, 'letters'];
+const HEART_MUTATION_KEY = ['sendHeart'];
 
 export function useIntimateAccounts() {
   return useInfiniteQuery({
@@ -37,9 +40,10 @@ export function useOpenIntimateAccounts(): IntimateAccountSummary[] {
   return usePageItems(useIntimateAccounts().data).filter((account) => !account.isClosed);
 }
 
-// Sending, opening or deleting a letter changes these two queries without invalidating their tag, hence staleTime.
 export function useIntimateAccount(accountId: string) {
-  return useQuery({ ...getIntimateAccountOptions({ path: { account_id: accountId } }), staleTime: 0 });
+  // A refetch during a burst of hearts would overwrite those that are still in flight.
+  const enabled = useIsMutating({ mutationKey: HEART_MUTATION_KEY }) === 0;
+  return useQuery({ ...getIntimateAccountOptions({ path: { account_id: accountId } }), enabled });
 }
 
 export function useTimeline(accountId: string) {
@@ -48,7 +52,6 @@ export function useTimeline(accountId: string) {
     ...listIntimateEntriesInfiniteOptions({ path }),
     ...CURSOR_PAGINATION,
     initialPageParam: { path },
-    staleTime: 0,
   });
 }
 
@@ -97,4 +100,30 @@ export function useDeleteEntry() {
 
 export function useRestoreLetter() {
   return useMutation({ ...restoreIntimateLetterMutation(), meta: { invalidates: ACCOUNT_AND_LETTER_TAGS } });
+}
+
+/** Shows the heart at once, and takes it back if the server refuses it. */
+export function useSendHeart(accountId: string) {
+  const queryClient = useQueryClient();
+  const queryKey = getIntimateAccountQueryKey({ path: { account_id: accountId } });
+  const addHearts = (count: number) =>
+    queryClient.setQueryData<IntimateAccountDetail>(
+      queryKey,
+      (account) =>
+        account && {
+          ...account,
+          intimacy: account.intimacy + count,
+          remainingHeartCount: account.remainingHeartCount - count,
+        },
+    );
+  return useMutation({
+    ...sendHeartMutation(),
+    mutationKey: HEART_MUTATION_KEY,
+    onMutate: async () => {
+      await queryClient.cancelQueries({ queryKey });
+      addHearts(1);
+    },
+    onError: () => void addHearts(-1),
+    onSettled: () => queryClient.invalidateQueries({ queryKey, refetchType: 'none' }),
+  });
 }

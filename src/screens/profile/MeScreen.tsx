@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { FriendsRow } from '@/features/friends/FriendsRow';
+import { IntimateAccountsRow } from '@/features/intimateAccounts/IntimateAccountsRow';
 import { useProfile } from '@/features/profile/queries';
 import { WalletCard } from '@/features/wallet/WalletCard';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -21,6 +22,7 @@ export function MeScreen() {
         {profile && <ProfileHeader profile={profile} />}
         <ProfileStatistics />
         <WalletCard opensWallet />
+        <IntimateAccountsRow />
         <FriendsRow />
       </ScrollBody>
     </Screen>
