@@ -1,6 +1,8 @@
 import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
 
+import { draftListener } from '@/features/drafts/draftPersistence';
+import { draftsSlice } from '@/features/drafts/draftsSlice';
 import { preferencesSlice } from '@/features/preferences/preferencesSlice';
 import { sessionSlice } from '@/features/session/sessionSlice';
 import type { DeviceAdapters } from '@/services/DeviceAdaptersContext';
@@ -10,12 +12,13 @@ export interface ThunkDependencies {
   queryClient: QueryClient;
 }
 
-const rootReducer = combineSlices(sessionSlice, preferencesSlice);
+const rootReducer = combineSlices(draftsSlice, sessionSlice, preferencesSlice);
 
 export function createStore(dependencies: ThunkDependencies) {
   return configureStore({
     reducer: rootReducer,
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }).prepend(draftListener.middleware),
   });
 }
 

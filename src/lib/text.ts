@@ -5,6 +5,15 @@ export function countCharacters(text: string): number {
   return countGraphemes(text);
 }
 
+export function truncateCharacters(text: string, limit: number): string {
+  const characters: string[] = [];
+  for (const character of splitGraphemes(text)) {
+    if (characters.length === limit) break;
+    characters.push(character);
+  }
+  return characters.join('');
+}
+
 export function getFirstCharacter(text: string): string {
   const [firstCharacter = ''] = splitGraphemes(text);
   return firstCharacter;

@@ -1,4 +1,5 @@
 import { useReminders } from '@/features/days/useReminders';
+import { useDraftSync } from '@/features/drafts/useDraftSync';
 import { useOfflineLetters } from '@/features/letters/useOfflineLetters';
 import { usePushNotifications } from '@/features/notifications/usePushNotifications';
 import { useLocaleSync } from '@/features/profile/useLocaleSync';
@@ -8,6 +9,7 @@ import { useLiveUpdates } from '@/features/session/useLiveUpdates';
 export function SessionEffects() {
   useLocaleSync();
   useLiveUpdates();
+  useDraftSync();
   usePushNotifications();
   useReminders();
   useOfflineLetters();

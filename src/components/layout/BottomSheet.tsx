@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,7 +32,8 @@ export function BottomSheet({ title, onClose, children, footer, isFullHeight }: 
   const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height);
   const maxHeight = availableHeight - top - spacing.gutter;
 
-  useEffect(() => Keyboard.dismiss(), []);
+  // React Native's Keyboard.dismiss() does not know the rich-text editor.
+  useEffect(() => void KeyboardController.dismiss(), []);
 
   return (
     <Portal>

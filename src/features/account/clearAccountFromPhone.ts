@@ -1,3 +1,4 @@
+import { clearLocalDrafts } from '@/features/drafts/draftThunks';
 import { clearAccountStorage } from '@/features/session/accountStorage';
 import { expireSession } from '@/features/session/sessionThunks';
 import type { AppThunk } from '@/store';
@@ -7,6 +8,7 @@ export const clearAccountFromPhone =
   (userId: string): AppThunk =>
   async (dispatch, _getState, { adapters }) => {
     await dispatch(expireSession());
+    await dispatch(clearLocalDrafts(userId));
     await clearAccountStorage(userId);
     await adapters.notifications.scheduleReminders([]);
     await adapters.notifications.dismissAll();

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { revokeSession } from '@/api/generated/sdk.gen';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
+import { selectHasUnsyncedDrafts } from '@/features/drafts/draftsSlice';
 import { useUserId } from '@/features/session/useUserId';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 
 import { clearAccountFromPhone } from './clearAccountFromPhone';
 
@@ -14,6 +15,7 @@ export function useSignOut() {
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
   const userId = useUserId();
+  const hasUnsyncedDrafts = useAppSelector(selectHasUnsyncedDrafts);
   const mutation = useMutation({
     mutationFn: async () => {
       await revokeSession();
@@ -24,8 +26,9 @@ export function useSignOut() {
   async function confirmSignOut() {
     const isConfirmed = await confirm({
       title: t('settings.signOutTitle'),
-      message: t('settings.signOutMessage'),
+      message: hasUnsyncedDrafts ? t('drafts.signOutWarning') : t('settings.signOutMessage'),
       confirmLabel: t('settings.signOut'),
+      isDestructive: hasUnsyncedDrafts,
     });
     if (isConfirmed) mutation.mutate();
   }

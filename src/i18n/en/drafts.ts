@@ -18,6 +18,9 @@ export const drafts = {
   deleteLabel: 'Delete draft: {{title}}',
   deleteTitle: 'Delete this draft?',
   deleteMessage: 'Its words, pictures and recordings will be lost. Anything you paid for with it is refunded.',
+  gone: 'The draft has been sent or deleted.',
+  signOutWarning:
+    'Some of your drafts are only on this phone, and signing out deletes them. To keep them, stay signed in until they have synced.',
   keptAsCopy: 'That draft was changed, sent or deleted elsewhere. What you wrote here is kept as a new draft.',
   tooManyElements: 'A letter holds up to {{limit}} parts.',
   tooManyCharacters: 'That makes {{count, number}} characters. A letter holds up to {{limit, number}}.',

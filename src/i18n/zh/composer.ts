@@ -11,7 +11,6 @@ export const composer = {
   },
   storageFailed: '最新的修改没能存到本机。请清理存储空间，或保持联网以便同步。',
   missingTitle: '这份草稿不在了',
-  missingMessage: '它已经寄出或被删除。',
   openDrafts: '查看草稿',
   undeliverable: '这封信没能送达，请重新选择收信人。',
   paymentNeeded: '有一笔付款没有成功。请重新付款或移除该项，然后再寄出。',
@@ -53,19 +52,15 @@ export const composer = {
   },
   removeElement: '移除{{name}}',
   removeTitle: '从信里移除？',
-  removeMessage: '这段{{name}}会从草稿中删除，无法恢复。',
+  removeMessage: '“{{name}}”会从这份草稿中删除。',
   photoCount: '{{count}} / {{limit}} 张照片',
   caption: { title: '照片说明', add: '添加说明', edit: '照片说明：{{caption}}' },
-  source: {
-    addPhoto: '添加照片',
-    addVideo: '添加视频',
-    library: '从相册选择',
-    takePhoto: '拍照',
-    recordVideo: '录制视频',
+  noRoom: {
+    audio: '这封信的语音已满 {{limit}} 秒。',
+    video: '这封信的视频已满 {{limit}} 秒。',
   },
-  preparing: '正在放进信里…',
   stickerTitle: '添加贴纸',
-  stationery: { title: '邮票和信纸', chip: '信纸', stamp: '邮票', paper: '信纸', change: '更换邮票' },
+  stationery: { title: '邮票和信纸', stamp: '邮票', paper: '信纸', change: '更换邮票' },
   trigger: {
     title: '拆信方式',
     label: '拆信方式：{{name}}',
@@ -99,7 +94,7 @@ export const composer = {
     addContact: '添加',
   },
   sending: {
-    uploading: '正在上传 {{index}} / {{count}}',
+    uploading: '正在上传照片和录音：{{percent}}%',
     sealing: '正在封信…',
     cancel: '先存为草稿',
     sentTitle: '已封好寄出',
@@ -108,7 +103,6 @@ export const composer = {
     sentToSelf: '信已经在你的信箱里了。',
     sent: '你的信箱里留有一份。',
     scheduled: '我们会妥善保管到 {{time}}。',
-    failed: '没能寄出。{{reason}}草稿还在。',
   },
 };
 

@@ -17,6 +17,8 @@ export const drafts = {
   deleteLabel: '删除草稿：{{title}}',
   deleteTitle: '删除这份草稿？',
   deleteMessage: '其中的文字、图片和录音都会丢失。随信支付的款项会退还。',
+  gone: '这份草稿已经寄出或被删除。',
+  signOutWarning: '有些草稿只存在这部手机上，退出登录会删除它们。如需保留，请等同步完成后再退出。',
   keptAsCopy: '那份草稿已在别处被修改、寄出或删除。你在这里写的内容已另存为新草稿。',
   tooManyElements: '一封信最多包含 {{limit}} 个部分。',
   tooManyCharacters: '共 {{count, number}} 个字，一封信最多 {{limit, number}} 个字。',

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { DraftContent } from '@/api/generated/types.gen';
+import { useToast } from '@/components/feedback/ToastProvider';
+import { getScheduleError } from '@/features/composer/schedule';
+import { selectDraft } from '@/features/drafts/draftsSlice';
+import { useDraftField } from '@/features/drafts/hooks';
+import { isBlank } from '@/features/drafts/localDraft';
+import { PaperSurface } from '@/features/stationery/PaperSurface';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useDeviceAdapters } from '@/services/DeviceAdaptersContext';
+import { spacing } from '@/theme';
+
+import { ComposerToolbar } from './ComposerToolbar';
+import { ComposerTopBar } from './ComposerTopBar';
+import { DraftNotices } from './DraftNotices';
+import { ElementList } from './elements/ElementList';
+import { PaperHeader } from './PaperHeader';
+import { RecipientSheet } from './RecipientSheet';
+import { ScheduleSheet } from './ScheduleSheet';
+import { StationerySheet } from './StationerySheet';
+import { useBeforeSend } from './useBeforeSend';
+import { useScheduleOptions } from './useScheduleOptions';
+import { useTextEditors } from './useTextEditors';
+
+interface DraftEditorProps {
+  draftId: string;
+  onSend(content: DraftContent): void;
+}
+
+export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const showToast = useToast();
+  const { clock } = useDeviceAdapters();
+  const paper = useDraftField(draftId, 'paper') ?? 'cream';
+  const textEditors = useTextEditors();
+  const { maxYears } = useScheduleOptions(draftId);
+  const runBeforeSend = useBeforeSend(draftId);
+  const [openSheet, setOpenSheet] = useState<'recipient' | 'schedule' | 'stationery' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const validateAndSend = async () => {
+    const draft = selectDraft(store.getState(), draftId);
+    if (!draft) return;
+    const { recipient, sendAt } = draft.content;
+    if (isBlank(draft)) {
+      showToast(t('errors.empty_letter'), 'error');
+    } else if (!recipient) {
+      setOpenSheet('recipient');
+    } else if (sendAt && getScheduleError(new Date(sendAt), clock.now(), maxYears)) {
+      setOpenSheet('schedule');
+    } else if (await runBeforeSend()) {
+      onSend(draft.content);
+    }
+  };
+
+  return (
+    <>
+      <ComposerTopBar draftId={draftId} onSend={() => void validateAndSend()} />
+      <DraftNotices draftId={draftId} />
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <PaperSurface paper={paper} style={styles.paper}>
+          <PaperHeader
+            draftId={draftId}
+            onChooseRecipient={() => setOpenSheet('recipient')}
+            onChooseStamp={() => setOpenSheet('stationery')}
+          />
+          <ElementList draftId={draftId} registry={textEditors.registry} />
+        </PaperSurface>
+      </ScrollView>
+      <ComposerToolbar draftId={draftId} textEditors={textEditors} />
+      {openSheet === 'recipient' && <RecipientSheet draftId={draftId} onClose={closeSheet} />}
+      {openSheet === 'schedule' && <ScheduleSheet draftId={draftId} onClose={closeSheet} />}
+      {openSheet === 'stationery' && <StationerySheet draftId={draftId} onClose={closeSheet} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1, paddingTop: 2, paddingHorizontal: 14, paddingBottom: spacing.gutter },
+  paper: { flexGrow: 1, paddingHorizontal: 24, paddingTop: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,27 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { ArrangeChip } from './ArrangeChip';
+import { ScheduleChip } from './ScheduleChip';
+import { StationeryChip } from './StationeryChip';
+import { TriggerChip } from './TriggerChip';
+
+/** The options of a letter. Each chip owns its sheet. */
+export function OptionChips({ draftId }: { draftId: string }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.chips}
+    >
+      <TriggerChip draftId={draftId} />
+      <ScheduleChip draftId={draftId} />
+      <StationeryChip draftId={draftId} />
+      <ArrangeChip draftId={draftId} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter } });

@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { selectDraft } from '@/features/drafts/draftsSlice';
+import { removeBlankText } from '@/features/drafts/elements';
+import { getRecipientName } from '@/features/drafts/recipientName';
+import { LetterReader } from '@/features/letters/LetterReader';
+import { useProfile } from '@/features/profile/queries';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useNow } from '@/services/clock';
+
+import { MissingDraft } from './MissingDraft';
+
+/** Plays a draft as its recipient will first see it. */
+export function PreviewScreen() {
+  const { t } = useTranslation();
+  const { draftId } = useLocalSearchParams<{ draftId: string }>();
+  const draft = useAppSelector((state) => selectDraft(state, draftId));
+  const { data: profile } = useProfile();
+  const now = useNow();
+
+  if (!draft) {
+    return (
+      <Screen>
+        <MissingDraft />
+      </Screen>
+    );
+  }
+  const { paper, stamp, trigger, recipient, sendAt, elements } = draft.content;
+  const media = Object.values(draft.media).map(({ info }) => info);
+  return (
+    <LetterReader
+      body={{ paper, stamp, elements: removeBlankText(elements), media }}
+      trigger={trigger}
+      isFirstView
+      senderName={profile?.nickname ?? ''}
+      recipientName={recipient ? getRecipientName(recipient) : t('drafts.noRecipient')}
+      title={t('composer.preview')}
+      arrivalLabel={t('composer.preview')}
+      postmarkDate={sendAt ?? now}
+    />
+  );
+}

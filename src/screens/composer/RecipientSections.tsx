@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceRow } from '@/components/form/ChoiceRow';
+import type { RecipientSectionProps } from '@/features/composer/recipientSection';
+
+import { FriendRecipients } from './FriendRecipients';
+
+export function RecipientSections(props: RecipientSectionProps) {
+  const { t } = useTranslation();
+  const { selected, onSelect } = props;
+  return (
+    <>
+      <ChoiceRow
+        icon="hourglass-outline"
+        title={t('drafts.recipients.self')}
+        subtitle={t('composer.recipient.futureMeHint')}
+        isSelected={selected?.kind === 'self'}
+        onPress={() => onSelect({ kind: 'self', id: null, name: '' })}
+      />
+      <FriendRecipients {...props} />
+    </>
+  );
+}

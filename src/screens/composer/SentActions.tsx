@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { useOfferNotifications } from '@/features/notifications/useOfferNotifications';
+import { goBack } from '@/lib/navigation';
+
+import type { SendAttempt } from './useSendDraft';
+
+/** The buttons below a letter that has been sent or scheduled. `attempt.draftId` is the letter's id. */
+export function SentActions(_props: { attempt: SendAttempt }) {
+  const { t } = useTranslation();
+  const offerNotifications = useOfferNotifications();
+
+  const finish = () => {
+    goBack();
+    void offerNotifications('letterSent');
+  };
+
+  return <Button label={t('common.done')} onPress={finish} />;
+}

@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { selectDraft } from '@/features/drafts/draftsSlice';
+import { type DraftElement, isSameGroup } from '@/features/drafts/elements';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { spacing } from '@/theme';
+
+import type { EditorRegistry } from '../useTextEditors';
+
+import { AttachmentGroup } from './AttachmentGroup';
+import { TextEditor } from './TextEditor';
+
+const NO_ELEMENTS: DraftElement[] = [];
+
+/** Compares all but the text, which each editor holds itself, so that a keystroke does not re-render the list. */
+function isSameLayout(previous: DraftElement[], next: DraftElement[]): boolean {
+  return (
+    previous.length === next.length &&
+    previous.every((element, index) =>
+      element.kind === 'text' ? element.id === next[index]?.id : element === next[index],
+    )
+  );
+}
+
+function groupElements(elements: DraftElement[]): [DraftElement, ...DraftElement[]][] {
+  const groups: [DraftElement, ...DraftElement[]][] = [];
+  for (const element of elements) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup && isSameGroup(lastGroup[0], element)) {
+      lastGroup.push(element);
+    } else {
+      groups.push([element]);
+    }
+  }
+  return groups;
+}
+
+interface ElementListProps {
+  draftId: string;
+  registry: EditorRegistry;
+}
+
+export const ElementList = memo(function ElementList({ draftId, registry }: ElementListProps) {
+  const { t } = useTranslation();
+  const elements = useAppSelector(
+    (state) => selectDraft(state, draftId)?.content.elements ?? NO_ELEMENTS,
+    isSameLayout,
+  );
+  // The editors are uncontrolled, so text from another phone reaches them through a new key.
+  const loadedRevision = useAppSelector((state) => selectDraft(state, draftId)?.loadedRevision);
+
+  return (
+    <View key={loadedRevision} style={styles.list}>
+      {groupElements(elements).map((group) =>
+        group[0].kind === 'text' ? (
+          <TextEditor
+            key={group[0].id}
+            draftId={draftId}
+            elementId={group[0].id}
+            placeholder={elements.length === 1 ? t('composer.placeholder') : ''}
+            isLast={group[0] === elements.at(-1)}
+            registry={registry}
+          />
+        ) : (
+          <AttachmentGroup key={group[0].id} draftId={draftId} elements={group} />
+        ),
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ list: { flexGrow: 1, gap: spacing.sm } });
