@@ -1,3 +1,5 @@
 export const sharing = {} as const;
 
-export const sharingErrors = {} as const;
+export const sharingErrors = {
+  link_taken_down: 'The recipient took this letter’s link down.',
+} as const;

@@ -1,3 +1,5 @@
 export const sharing = {};
 
-export const sharingErrors = {};
+export const sharingErrors = {
+  link_taken_down: '收信人已关闭这封信的链接。',
+};

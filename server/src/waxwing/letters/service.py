@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waxwing.core.database import create_uuid_array
 from waxwing.core.errors import NotFoundError
 from waxwing.letters.errors import LetterAlreadySentError
-from waxwing.letters.models import EDITABLE_STATES, Letter, LetterState, MailboxEntry
+from waxwing.letters.models import EDITABLE_STATES, Letter, LetterState, MailboxEntry, RecipientKind
 from waxwing.realtime.events import publish_event
 
 LETTERS_TOPIC = "letters"
@@ -126,3 +126,11 @@ async def mark_opened(session: AsyncSession, user_id: UUID, letter_id: UUID, now
     letter.state = LetterState.OPENED
     letter.opened_at = letter.opened_at or now
     await publish_event(session, [letter.sender_id, user_id], LETTERS_TOPIC, letter_id)
+
+
+async def mark_opened_by_link(session: AsyncSession, letter: Letter, now: datetime) -> None:
+    """Record the first view of a link page, for a letter whose reader has no Mailbox."""
+    if letter.recipient_kind in (RecipientKind.LINK, RecipientKind.ADDRESS) and letter.state is LetterState.DELIVERED:
+        letter.state = LetterState.OPENED
+        letter.opened_at = now
+        await publish_event(session, [letter.sender_id], LETTERS_TOPIC, letter.id)

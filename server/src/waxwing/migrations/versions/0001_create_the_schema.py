@@ -634,6 +634,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_letter_elements_media_key"), "letter_elements", ["media_key"], unique=False)
     op.create_table(
+        "letter_links",
+        sa.Column("letter_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=True),
+        sa.Column("is_taken_down", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("token IS NULL OR NOT is_taken_down", name=op.f("ck_letter_links_taken_down")),
+        sa.ForeignKeyConstraint(
+            ["letter_id"], ["letters.id"], name=op.f("fk_letter_links_letter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("letter_id", name=op.f("pk_letter_links")),
+        sa.UniqueConstraint("token", name=op.f("uq_letter_links_token")),
+    )
+    op.create_table(
         "letter_search_texts",
         sa.Column("letter_id", sa.Uuid(), nullable=False),
         sa.Column("normalized_text", sa.Text(), nullable=False),
