@@ -1,3 +1,75 @@
-export const gallery = {} as const;
+export const gallery = {
+  title: 'Explore',
+  subtitle: 'Letters from then and now',
+  feeds: { curated: 'Curated', latest: 'Latest', following: 'Following' },
+  emptyTitles: { curated: 'Nothing picked yet', latest: 'No letters here yet', following: 'Follow a writer you like' },
+  emptyMessages: {
+    curated: 'Our favourite letters, old and new, will gather here.',
+    latest: 'Write to anyone, or to no one in particular.',
+    following: 'Tap a name on any letter to follow them. Their letters will gather here.',
+  },
+  browseLatest: 'Read the latest',
+  writeOpenLetter: 'Write an open letter',
 
-export const galleryErrors = {} as const;
+  kinds: { openLetter: 'Open letter', sharedLetter: 'Shared letter' },
+  anonymous: 'Anonymous',
+  wordlessExcerpt: 'A letter that needs to be seen',
+  like: 'Like',
+  likeLabel_one: 'Like, {{count}} like',
+  likeLabel_other: 'Like, {{count, number}} likes',
+  commentCount_one: '{{count}} comment',
+  commentCount_other: '{{count, number}} comments',
+
+  comments: 'Comments',
+  noComments: 'No comments yet. Say what it brought to mind.',
+  commentField: 'Write a comment',
+  sendComment: 'Post comment',
+  commentPosted: 'Comment posted',
+  commentActions: 'More about the comment by {{name}}',
+  comment: 'Comment',
+  deleteComment: 'Delete comment',
+  deleteCommentTitle: 'Delete your comment?',
+  deleteCommentMessage: 'It can’t be brought back.',
+  postMenu: 'This letter',
+  block: 'Block {{name}}',
+
+  publish: 'Publish to Explore',
+  publishHint: 'You’ll see a preview first',
+  publishNotice:
+    'Everyone on Waxwing can read what you see below. Who it went to, and any envelope or gift, stay private.',
+  publishTitle: 'Title',
+  publishNote: 'A few words about it (optional)',
+  publishPreview: 'What everyone will see',
+  publishButton: 'Publish',
+  published: 'Published to Explore',
+  viewPost: 'See it in Explore',
+  withdraw: 'Withdraw from Explore',
+  withdrawTitle: 'Withdraw this letter?',
+  withdrawMessage:
+    'Nobody will see it or its comments in Explore. It stays in your Mailbox, and you can publish it again.',
+  withdrawButton: 'Withdraw',
+  takeDown: 'Take it down from Explore',
+  takeDownTitle: 'Take this letter down?',
+  takeDownMessage: 'It was written to you, so you decide. It leaves Explore and can’t be published again.',
+  takeDownButton: 'Take down',
+  withdrawn: 'It’s no longer in Explore',
+
+  postCount_one: '{{count}} letter',
+  postCount_other: '{{count, number}} letters',
+  followerCount_one: '{{count}} follower',
+  followerCount_other: '{{count, number}} followers',
+  follow: 'Follow',
+  following: 'Following',
+  unblock: 'Unblock',
+  myPosts: 'My public letters',
+  authorEmptyTitle: 'No public letters',
+  authorEmptyMessage: 'Letters that {{name}} publishes will appear here.',
+  ownEmptyMessage: 'Publish a letter that you’ve sent, or write one for everyone.',
+  blockedTitle: 'You blocked {{name}}',
+  blockedMessage: 'You don’t see each other’s letters or comments.',
+} as const;
+
+export const galleryErrors = {
+  letter_not_delivered: 'You can publish this letter once it has been delivered.',
+  publication_barred: 'This letter was taken out of Explore, so it can’t be published again.',
+} as const;

@@ -2,9 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from waxwing.context import DatabaseSession, Now
+from waxwing.context import Context, DatabaseSession, Now
 from waxwing.delivery import sending
 from waxwing.delivery.schemas import SendInput, SendResult
+from waxwing.gallery.publishing import check_open_letter
 from waxwing.letters.drafts import load_draft
 from waxwing.letters.schemas import Draft
 from waxwing.users.dependencies import CurrentUser
@@ -14,8 +15,9 @@ router = APIRouter(tags=["delivery"])
 
 @router.post("/letters/{letter_id}/send")
 async def send_letter(
-    letter_id: UUID, body: SendInput, user: CurrentUser, session: DatabaseSession, now: Now
+    letter_id: UUID, body: SendInput, user: CurrentUser, context: Context, session: DatabaseSession, now: Now
 ) -> SendResult:
+    await check_open_letter(context, session, user, letter_id)
     return SendResult.model_validate(await sending.send_letter(session, user.id, letter_id, body.revision, now))
 
 

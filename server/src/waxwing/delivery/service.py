@@ -11,6 +11,7 @@ from waxwing.core.database import create_uuid_array
 from waxwing.delivery.notices import announce_delivered_letters, announce_returned_letters
 from waxwing.delivery.recipients import is_recipient_reachable
 from waxwing.fulfillment.shipments import start_fulfillment
+from waxwing.gallery.publishing import publish_open_letters
 from waxwing.intimate_accounts import deliveries as account_deliveries
 from waxwing.letters import service as letter_service
 from waxwing.letters.models import Letter
@@ -33,4 +34,5 @@ async def deliver_letters(session: AsyncSession, letter_ids: Sequence[UUID], now
         await letter_service.mark_delivered(session, reachable_ids, now)
         await deliver_letter_envelopes(session, reachable_ids, now)
         await start_fulfillment(session, reachable_ids, now)
+        await publish_open_letters(session, reachable_ids, now)
         await announce_delivered_letters(session, reachable_ids, now)

@@ -2,14 +2,17 @@
 
 from collections.abc import Callable
 
-from sqlalchemy import ColumnElement, exists
+from sqlalchemy import ColumnElement, exists, false
 
+from waxwing.gallery.models import GalleryPost
+from waxwing.gallery.posts import is_post_readable
 from waxwing.gifts.models import Gift
 from waxwing.intimate_accounts.conditions import is_visible_to
 from waxwing.intimate_accounts.models import IntimateAccount, IntimateEntry
 from waxwing.letters.models import LetterElement, MailboxEntry
 from waxwing.media.models import Media
-from waxwing.users.models import User
+from waxwing.moderation.cases import is_element_reported
+from waxwing.users.models import Role, User
 
 
 def is_own_upload(viewer: User) -> ColumnElement[bool]:
@@ -38,6 +41,20 @@ def is_in_intimate_entry(viewer: User) -> ColumnElement[bool]:
     )
 
 
+def is_in_readable_post(viewer: User) -> ColumnElement[bool]:
+    return exists().where(
+        LetterElement.media_key == Media.key,
+        GalleryPost.letter_id == LetterElement.letter_id,
+        is_post_readable(viewer.id),
+    )
+
+
+def is_in_reported_letter(viewer: User) -> ColumnElement[bool]:
+    if viewer.role is not Role.MODERATOR:
+        return false()
+    return exists().where(LetterElement.media_key == Media.key, is_element_reported())
+
+
 # Each rule returns a condition on Media. A viewer may see an upload for which any rule holds.
 ACCESS_RULES: list[Callable[[User], ColumnElement[bool]]] = [
     is_own_upload,
@@ -45,6 +62,8 @@ ACCESS_RULES: list[Callable[[User], ColumnElement[bool]]] = [
     is_in_mailbox_letter,
     is_gift_picture,
     is_in_intimate_entry,
+    is_in_readable_post,
+    is_in_reported_letter,
 ]
 
 # The clean-up keeps an upload that any of these indexed columns names.

@@ -86,6 +86,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("follower_id <> author_id", name=op.f("ck_follows_distinct_users")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_follows_author_id")),
+        sa.ForeignKeyConstraint(["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id")),
+        sa.PrimaryKeyConstraint("follower_id", "author_id", name=op.f("pk_follows")),
+    )
+    op.create_index(op.f("ix_follows_author_id"), "follows", ["author_id"], unique=False)
+    op.create_table(
         "friend_requests",
         sa.Column("sender_id", sa.Uuid(), nullable=False),
         sa.Column("recipient_id", sa.Uuid(), nullable=False),
@@ -358,6 +368,120 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_checked_at"), "media", ["checked_at"], unique=False)
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "remove",
+                "restore",
+                "suspend",
+                "liftSuspension",
+                "curate",
+                "uncurate",
+                "addHistoricalLetter",
+                "withdrawHistoricalLetter",
+                name="actionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "worry",
+                "answer",
+                "letter",
+                "roomMessage",
+                "user",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["moderator_id"], ["users.id"], name=op.f("fk_moderation_actions_moderator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(op.f("ix_moderation_actions_created_at"), "moderation_actions", ["created_at"], unique=False)
+    op.create_table(
+        "moderation_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "worry",
+                "answer",
+                "letter",
+                "roomMessage",
+                "user",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("is_author_anonymous", sa.Boolean(), nullable=False),
+        sa.Column("reported_text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("open", "actioned", "dismissed", name="reportstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reporter_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "suspension_reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "sexualOrViolent",
+                "privacy",
+                "selfHarm",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_moderation_cases_author_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_cases")),
+        sa.UniqueConstraint("target_type", "target_id", name=op.f("uq_moderation_cases_target_type_target_id")),
+    )
+    op.create_index(
+        "ix_cases_decided",
+        "moderation_cases",
+        ["updated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state <> 'open'"),
+    )
+    op.create_index(
+        "ix_cases_open",
+        "moderation_cases",
+        ["reporter_count", "updated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_cases_suspended",
+        "moderation_cases",
+        ["updated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("suspension_reason IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_moderation_cases_author_id"), "moderation_cases", ["author_id"], unique=False)
+    op.create_table(
         "muted_push_categories",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -500,6 +624,67 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_answers_worry_id_created_at_id"), "answers", ["worry_id", "created_at", "id"], unique=False
     )
+    op.create_table(
+        "gallery_posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("openLetter", "sharedLetter", "historical", name="postkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("letter_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("excerpt", sa.Text(), nullable=False),
+        sa.Column(
+            "stamp",
+            sa.Enum(
+                "sunset",
+                "moon",
+                "lighthouse",
+                "plum",
+                "waxwing",
+                "kite",
+                "lantern",
+                "whale",
+                "teapot",
+                "train",
+                name="stamp",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("like_count", sa.Integer(), nullable=False),
+        sa.Column("comment_count", sa.Integer(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("curated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_taken_down", sa.Boolean(), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum("visible", "underReview", "removed", name="visibility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.CheckConstraint("(kind = 'historical') = (letter_id IS NULL)", name=op.f("ck_gallery_posts_letter")),
+        sa.CheckConstraint("like_count >= 0 AND comment_count >= 0", name=op.f("ck_gallery_posts_counts")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_gallery_posts_author_id")),
+        sa.ForeignKeyConstraint(
+            ["letter_id"], ["letters.id"], name=op.f("fk_gallery_posts_letter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gallery_posts")),
+        sa.UniqueConstraint("letter_id", name=op.f("uq_gallery_posts_letter_id")),
+    )
+    op.create_index("ix_gallery_posts_author", "gallery_posts", ["author_id", "published_at", "id"], unique=False)
+    op.create_index(
+        "ix_gallery_posts_curated",
+        "gallery_posts",
+        ["curated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("curated_at IS NOT NULL"),
+    )
+    op.create_index("ix_gallery_posts_latest", "gallery_posts", ["published_at", "id"], unique=False)
     op.create_table(
         "gifts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -697,6 +882,73 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_push_tokens_user_session_id"), "push_tokens", ["user_session_id"], unique=False)
     op.create_table(
+        "reports",
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "sexualOrViolent",
+                "privacy",
+                "selfHarm",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("open", "actioned", "dismissed", name="reportstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["moderation_cases.id"], name=op.f("fk_reports_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("case_id", "reporter_id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum("visible", "underReview", "removed", name="visibility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["gallery_posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"), "comments", ["post_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "historical_letters",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["gallery_posts.id"], name=op.f("fk_historical_letters_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", name=op.f("pk_historical_letters")),
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -762,6 +1014,17 @@ def upgrade() -> None:
         "ix_orders_pending", "orders", ["created_at"], unique=False, postgresql_where=sa.text("state = 'pending'")
     )
     op.create_index(op.f("ix_orders_user_id_created_at_id"), "orders", ["user_id", "created_at", "id"], unique=False)
+    op.create_table(
+        "post_likes",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["gallery_posts.id"], name=op.f("fk_post_likes_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_post_likes_user_id")),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_post_likes")),
+    )
+    op.create_index(op.f("ix_post_likes_user_id"), "post_likes", ["user_id"], unique=False)
     op.create_table(
         "red_envelopes",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,150 @@
+"""How a letter enters and leaves the gallery."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import any_, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waxwing.context import AppContext
+from waxwing.core.database import create_uuid_array
+from waxwing.core.errors import NotFoundError
+from waxwing.core.limits import MAX_TITLE_CHARACTERS
+from waxwing.core.text import LocalizedText, count_characters
+from waxwing.core.visibility import Visibility
+from waxwing.friends.conditions import is_blocked_either_way
+from waxwing.gallery.errors import LetterNotDeliveredError, PublicationBarredError
+from waxwing.gallery.models import GalleryPost, PostKind
+from waxwing.gallery.posts import GALLERY_TOPIC, get_post_letter
+from waxwing.gallery.schemas import PostInput, Publication
+from waxwing.letters.content import load_body
+from waxwing.letters.elements import PhotoElement, extract_plain_text
+from waxwing.letters.models import DELIVERED_STATES, EDITABLE_STATES, Letter, RecipientKind
+from waxwing.letters.service import lock_own_letter
+from waxwing.push.service import Push, PushCategory, enqueue_pushes
+from waxwing.realtime.events import publish_event
+from waxwing.users.models import User
+from waxwing.users.posting import check_public_posting
+
+LETTER_PUBLISHED_TEXT = LocalizedText(
+    en="{name} shared a letter to you in Explore. You can take it down.",
+    zh="{name}把写给你的一封信分享到了「发现」。你可以将它撤下。",
+)
+
+
+async def load_public_text(session: AsyncSession, letter: Letter) -> str:
+    elements = (await load_body(session, letter)).elements
+    captions = [element.caption for element in elements if isinstance(element, PhotoElement)]
+    return "\n".join([extract_plain_text(elements), *captions])
+
+
+def create_excerpt(letter: Letter, title: str) -> str:
+    """Return the excerpt of letter, without its first line if that is also title."""
+    return letter.excerpt.removeprefix(title).lstrip() if title == letter.title else letter.excerpt
+
+
+def is_publication_barred(post: GalleryPost) -> bool:
+    return post.is_taken_down or post.visibility is not Visibility.VISIBLE
+
+
+async def publish_letter(
+    context: AppContext, session: AsyncSession, author: User, letter_id: UUID, post_input: PostInput, now: datetime
+) -> GalleryPost:
+    """Publish a delivered letter by author. If it is public already, return its post unchanged."""
+    letter = await lock_own_letter(session, author.id, letter_id)
+    if letter.state not in DELIVERED_STATES:
+        raise LetterNotDeliveredError(f"letter_id={letter_id} has state={letter.state}")
+    post = await session.scalar(select(GalleryPost).filter_by(letter_id=letter_id).with_for_update(key_share=True))
+    if post and is_publication_barred(post):
+        raise PublicationBarredError(f"post_id={post.id} was taken down or hidden")
+    if post and post.withdrawn_at is None:
+        return post
+    letter_text = await load_public_text(session, letter)
+    await check_public_posting(context, author, "\n".join([post_input.title, post_input.note, letter_text]))
+
+    kind = PostKind.OPEN_LETTER if letter.recipient_kind is RecipientKind.OPEN else PostKind.SHARED_LETTER
+    post = post or GalleryPost(kind=kind, letter_id=letter.id, author_id=author.id, stamp=letter.stamp)
+    post.title, post.note = post_input.title, post_input.note
+    post.excerpt = create_excerpt(letter, post_input.title)
+    post.published_at = now
+    post.withdrawn_at = post.curated_at = None
+    session.add(post)
+    await session.flush()
+    await notify_recipient(session, author, letter, now)
+    return post
+
+
+async def notify_recipient(session: AsyncSession, author: User, letter: Letter, now: datetime) -> None:
+    recipient_id = letter.recipient_user_id
+    if recipient_id is None or recipient_id == author.id:
+        return
+    await publish_event(session, [recipient_id], GALLERY_TOPIC)
+    if not await session.scalar(select(is_blocked_either_way(author.id, recipient_id))):
+        path, values = f"/letters/{letter.id}", {"name": author.nickname}
+        enqueue_pushes(session, [Push(recipient_id, PushCategory.LETTERS, LETTER_PUBLISHED_TEXT, path, values)], now)
+
+
+async def check_open_letter(context: AppContext, session: AsyncSession, author: User, letter_id: UUID) -> None:
+    """Apply the rules for public text to a draft that is addressed to the gallery. The draft stays locked."""
+    letter = await lock_own_letter(session, author.id, letter_id)
+    if letter.recipient_kind is RecipientKind.OPEN and letter.state in EDITABLE_STATES:
+        await check_public_posting(context, author, await load_public_text(session, letter))
+
+
+async def publish_open_letters(session: AsyncSession, letter_ids: Sequence[UUID], now: datetime) -> None:
+    """Create a post for each open letter among the newly delivered letter_ids."""
+    statement = select(Letter).where(
+        Letter.id == any_(create_uuid_array(letter_ids)), Letter.recipient_kind == RecipientKind.OPEN
+    )
+    letters = (await session.scalars(statement)).all()
+    for letter in letters:
+        # A first line that was cut at the limit is a paragraph, not a title.
+        title = letter.title if count_characters(letter.title) < MAX_TITLE_CHARACTERS else ""
+        session.add(
+            GalleryPost(
+                kind=PostKind.OPEN_LETTER,
+                letter_id=letter.id,
+                author_id=letter.sender_id,
+                title=title,
+                excerpt=create_excerpt(letter, title),
+                stamp=letter.stamp,
+                published_at=now,
+            )
+        )
+    await publish_event(session, [letter.sender_id for letter in letters], GALLERY_TOPIC)
+
+
+async def withdraw_post(session: AsyncSession, user_id: UUID, post_id: UUID, now: datetime) -> None:
+    """Withdraw a post as its author, or take it down for good as the recipient of its letter."""
+    post = await session.get(GalleryPost, post_id, with_for_update={"key_share": True})
+    letter = await get_post_letter(session, post) if post else None
+    if post is None or letter is None or user_id not in (letter.sender_id, letter.recipient_user_id):
+        raise NotFoundError(f"post_id={post_id} is not a letter from or to the caller")
+    post.withdrawn_at = post.withdrawn_at or now
+    post.is_taken_down = post.is_taken_down or user_id != letter.sender_id
+    await publish_event(session, [letter.sender_id, user_id], GALLERY_TOPIC)
+
+
+async def get_publication(session: AsyncSession, user_id: UUID, letter_id: UUID) -> Publication:
+    letter = await session.scalar(
+        select(Letter).where(
+            Letter.id == letter_id,
+            Letter.state.in_(DELIVERED_STATES),
+            or_(Letter.sender_id == user_id, Letter.recipient_user_id == user_id),
+        )
+    )
+    if letter is None:
+        raise NotFoundError(f"letter_id={letter_id} is not a delivered letter from or to the caller")
+    post = await session.scalar(select(GalleryPost).filter_by(letter_id=letter_id))
+    if post and post.withdrawn_at is None and post.visibility is not Visibility.REMOVED:
+        return Publication(post_id=post.id, can_publish=False)
+    is_barred = post is not None and is_publication_barred(post)
+    return Publication(post_id=None, can_publish=letter.sender_id == user_id and not is_barred)
+
+
+async def set_post_visibility(session: AsyncSession, post_id: UUID, visibility: Visibility) -> None:
+    post = await session.get_one(GalleryPost, post_id)
+    post.visibility = visibility
+    if post.author_id:
+        await publish_event(session, [post.author_id], GALLERY_TOPIC)
