@@ -40,9 +40,16 @@ export function getRecipientLabel(letter: LetterSummary): string {
   return name ? t('letter.to', { name }) : t('letter.recipients.address');
 }
 
+/** Returns the title of the Letter view: `From Mei`, `To Jonas` or `You, a year ago`. */
+export function getLetterHeading(letter: LetterSummary): string {
+  if (!letter.isReceived) return getRecipientLabel(letter);
+  const name = getSenderName(letter);
+  return letter.recipientKind === 'self' ? name : t('letter.from', { name });
+}
+
 /** Returns the opening words of the letter after its salutation, or a description of a letter without any. */
-export function getExcerpt({ title, excerpt, isUnread, elementKinds }: LetterSummary): string {
-  if (excerpt === null) return isUnread ? t('letter.sealed') : t('letter.opened');
+export function getExcerpt({ title, excerpt, elementKinds }: LetterSummary): string {
+  if (excerpt === null) return t('letter.sealed');
   if (excerpt === '') return t(`letter.withoutText.${elementKinds.find((kind) => kind !== 'text') ?? 'text'}`);
   const hasSalutation = title !== null && SALUTATION_PATTERN.test(title) && excerpt.startsWith(`${title} `);
   return hasSalutation ? excerpt.slice(title.length + 1) : excerpt;

@@ -4,19 +4,32 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getErrorCode } from '@/api/errors';
 import { getUnreadCountOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { openLetter } from '@/api/generated/sdk.gen';
-import { MailboxFilter } from '@/api/generated/types.gen';
+import { type LetterBody, type LetterDetail, MailboxFilter } from '@/api/generated/types.gen';
 import { invalidateTags } from '@/api/queryClient';
 import { getAccountStorageKey, listAccountStorageKeys } from '@/features/session/accountStorage';
 
 import { getLetterQueryOptions, getMailboxQueryOptions } from './queries';
 
 const STORAGE_NAME_PREFIX = 'opened-letter/';
+const EXCERPT_LINE_COUNT = 3;
 
-function markOpenedInCache(queryClient: QueryClient, letterId: string): void {
-  queryClient.setQueryData(
-    getLetterQueryOptions(letterId).queryKey,
-    (letter) => letter && { ...letter, isUnread: false },
-  );
+/** Returns the title and excerpt that the server withholds while a letter is sealed. */
+function summarizeBody({ elements }: LetterBody) {
+  const lines = elements
+    .flatMap((element) => (element.kind === 'text' ? element.richText.blocks : []))
+    .map((block) =>
+      block.spans
+        .map((span) => span.text)
+        .join('')
+        .trim(),
+    )
+    .filter((line) => line !== '');
+  return { title: lines[0] ?? '', excerpt: lines.slice(0, EXCERPT_LINE_COUNT).join(' ') };
+}
+
+function markOpenedInCache(queryClient: QueryClient, { id: letterId, body }: LetterDetail): void {
+  const changes = { isUnread: false, ...summarizeBody(body) };
+  queryClient.setQueryData(getLetterQueryOptions(letterId).queryKey, (letter) => letter && { ...letter, ...changes });
   queryClient.setQueryData(
     getUnreadCountOptions().queryKey,
     (count) => count && { unreadCount: Math.max(0, count.unreadCount - 1) },
@@ -29,7 +42,7 @@ function markOpenedInCache(queryClient: QueryClient, letterId: string): void {
           ...mailbox,
           pages: mailbox.pages.map((page) => ({
             ...page,
-            items: page.items.map((item) => (item.id === letterId ? { ...item, isUnread: false } : item)),
+            items: page.items.map((item) => (item.id === letterId ? { ...item, ...changes } : item)),
           })),
         },
     );
@@ -52,8 +65,12 @@ export async function reportOpenedLetters(queryClient: QueryClient, userId: stri
 }
 
 /** Records the first view of an unread letter. It is stored first, so that it survives being offline and a restart. */
-export async function recordLetterOpened(queryClient: QueryClient, userId: string, letterId: string): Promise<void> {
-  markOpenedInCache(queryClient, letterId);
-  await AsyncStorage.setItem(getAccountStorageKey(userId, STORAGE_NAME_PREFIX + letterId), letterId);
+export async function recordLetterOpened(
+  queryClient: QueryClient,
+  userId: string,
+  letter: LetterDetail,
+): Promise<void> {
+  markOpenedInCache(queryClient, letter);
+  await AsyncStorage.setItem(getAccountStorageKey(userId, STORAGE_NAME_PREFIX + letter.id), letter.id);
   await reportOpenedLetters(queryClient, userId);
 }

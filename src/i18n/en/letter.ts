@@ -11,7 +11,6 @@ export const letter = {
     years_other: 'You, {{count}} years ago',
   },
   sealed: 'Sealed until you open it',
-  opened: 'Opened',
   withoutText: {
     text: 'A letter',
     handwriting: 'A handwritten letter',
@@ -57,6 +56,7 @@ export const letter = {
   replay: 'Open it again',
   opening: {
     title: 'A letter from {{name}}',
+    pastSelf: 'your past self',
     addressee: 'for {{name}}',
     tapSeal: 'Tap the seal to open',
     breakSeal: 'Break the seal',

@@ -34,7 +34,7 @@ export const mailbox = {
     placeholder: 'A name, or words you remember',
     clear: 'Clear search',
     introTitle: 'Find a letter',
-    introMessage: 'Search by who it’s from or to, by what it says, or both.',
+    introMessage: 'Search by name, by what it says, or both.',
     emptyTitle: 'No letters match',
     emptyMessage: 'Try fewer words. A sealed letter is found only by its sender’s name until you open it.',
   },

@@ -1,6 +1,6 @@
 export const letter = {
-  from: '来自{{name}}',
-  to: '致{{name}}',
+  from: '来自 {{name}}',
+  to: '致 {{name}}',
   recipients: { self: '致未来的我', link: '致收到链接的人', open: '一封公开信', address: '纸质信' },
   pastSelf: {
     days_other: '{{count}} 天前的你',
@@ -8,7 +8,6 @@ export const letter = {
     years_other: '{{count}} 年前的你',
   },
   sealed: '封着口，等你亲手拆开',
-  opened: '已拆开',
   withoutText: {
     text: '一封信',
     handwriting: '一封手写信',
@@ -49,7 +48,8 @@ export const letter = {
   writeAgain: '再写一封',
   replay: '再拆一次',
   opening: {
-    title: '{{name}}的来信',
+    title: '{{name}} 的来信',
+    pastSelf: '过去的你',
     addressee: '{{name}} 亲启',
     tapSeal: '轻点火漆，拆开这封信',
     breakSeal: '拆开火漆',

@@ -8,10 +8,11 @@ import type { LetterDetail } from '@/api/generated/types.gen';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { formatArrival, getRecipientLabel, getRecipientName, getSenderName } from '@/features/letters/letterLabels';
+import { formatArrival, getLetterHeading, getRecipientName } from '@/features/letters/letterLabels';
 import { LetterReader } from '@/features/letters/LetterReader';
 import { recordLetterOpened } from '@/features/letters/openedLetters';
 import { useLetter } from '@/features/letters/queries';
+import { getDisplayName } from '@/features/profile/displayName';
 import { useUserId } from '@/features/session/useUserId';
 import { useNow } from '@/services/clock';
 
@@ -42,24 +43,23 @@ function LetterView({ letter }: { letter: LetterDetail }) {
   const now = useNow();
   const queryClient = useQueryClient();
   const userId = useUserId();
-  const [wasUnread] = useState(letter.isUnread);
+  const [unreadLetter] = useState(letter.isUnread ? letter : null);
   const [isUnsealed, setIsUnsealed] = useState(letter.trigger === 'none');
   const [replayCount, setReplayCount] = useState(0);
-  const senderName = getSenderName(letter);
 
   useEffect(() => {
-    if (wasUnread && isUnsealed) void recordLetterOpened(queryClient, userId, letter.id);
-  }, [isUnsealed, letter.id, queryClient, userId, wasUnread]);
+    if (unreadLetter && isUnsealed) void recordLetterOpened(queryClient, userId, unreadLetter);
+  }, [isUnsealed, queryClient, unreadLetter, userId]);
 
   return (
     <LetterReader
       key={replayCount}
       body={letter.body}
       trigger={letter.trigger}
-      isFirstView={wasUnread || replayCount > 0}
-      senderName={senderName}
+      isFirstView={unreadLetter !== null || replayCount > 0}
+      senderName={letter.recipientKind === 'self' ? t('letter.opening.pastSelf') : getDisplayName(letter.sender)}
       recipientName={getRecipientName(letter)}
-      title={letter.isReceived ? t('letter.from', { name: senderName }) : getRecipientLabel(letter)}
+      title={getLetterHeading(letter)}
       arrivalLabel={letter.deliveredAt ? formatArrival(letter.deliveredAt, now) : undefined}
       postmarkDate={letter.deliveredAt}
       onOpened={() => setIsUnsealed(true)}

@@ -31,7 +31,7 @@ export function SearchScreen() {
     <Screen>
       <View style={styles.bar}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
-        <View style={styles.field}>
+        <View style={[styles.field, inputText === '' && styles.fullField]}>
           <TextField
             label={t('mailbox.search.title')}
             isLabelHidden
@@ -106,6 +106,7 @@ function Results({ query }: { query: string }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
-  field: { flex: 1, marginRight: spacing.lg },
+  field: { flex: 1 },
+  fullField: { marginRight: spacing.lg },
   names: { gap: spacing.sm },
 });

@@ -44,7 +44,7 @@ export function LetterOpening(props: LetterOpeningProps) {
   const hasBird = trigger === 'animation' && !isMotionReduced;
 
   const stageStyle = useAnimatedStyle(() => ({ opacity: 1 - fadeProgress.get() }));
-  const labelStyle = useAnimatedStyle(() => ({ opacity: 1 - getPhaseProgress(unsealProgress.get(), 0.15, 0.45) }));
+  const labelStyle = useAnimatedStyle(() => ({ opacity: 1 - getPhaseProgress(unsealProgress.get(), 0.05, 0.35) }));
 
   const envelope = (
     <OpeningEnvelope
@@ -64,7 +64,7 @@ export function LetterOpening(props: LetterOpeningProps) {
           <NightBackdrop />
           {topBar}
           <View style={styles.scene}>
-            <Animated.View style={[styles.heading, labelStyle]}>
+            <Animated.View style={[styles.heading, hasBird && styles.headingAboveBird, labelStyle]}>
               {arrivalLabel ? (
                 <Text variant="overline" color="primary" align="center" maxFontSizeMultiplier={1.3}>
                   {arrivalLabel}
@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   scene: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.gutter },
   heading: { flexGrow: 2, justifyContent: 'flex-end', gap: spacing.sm, paddingBottom: spacing.xxl },
-  hint: { flexGrow: 5, paddingTop: spacing.xxl },
+  headingAboveBird: { paddingBottom: 116 },
+  hint: { flexGrow: 4, paddingTop: spacing.xxl },
 });

@@ -49,7 +49,7 @@ export function RisingNotes({ progress }: ParticlesProps) {
           key={index}
           index={index}
           progress={progress}
-          startY={0.36}
+          startY={0.4}
           endY={0.02 + index * 0.018}
           startProgress={(0.55 * index) / NOTE_COUNT}
           turnDegrees={index % 2 === 0 ? 25 : -25}
