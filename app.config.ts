@@ -7,6 +7,10 @@ const INK_BLUE = '#234A70';
 const CAMERA_PERMISSION = 'Waxwing uses the camera for photos and videos in your letters, and to scan QR codes.';
 const MICROPHONE_PERMISSION = 'Waxwing uses the microphone to record your voice and videos for a letter.';
 const PHOTOS_PERMISSION = 'Waxwing adds the photos and videos that you choose to your letters and profile.';
+const STEPS_PERMISSION =
+  'Waxwing reads only your daily step count. Your friends and the members of your message rooms will see it.';
+// App Store review requires this text of any app that links HealthKit's write API.
+const HEALTH_UPDATE_PERMISSION = 'Waxwing never writes to Health.';
 
 const REQUIRED_RELEASE_VARIABLES = ['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_SENTRY_DSN', 'EAS_PROJECT_ID'];
 
@@ -39,6 +43,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: CREAM,
     },
+    permissions: ['android.permission.health.READ_STEPS', 'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND'],
     // The system photo picker needs no storage permission.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -75,6 +80,15 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false }],
+    [
+      'react-native-health',
+      { healthSharePermission: STEPS_PERMISSION, healthUpdatePermission: HEALTH_UPDATE_PERMISSION },
+    ],
+    'react-native-health-connect',
+    './plugins/withStepRationale',
+    'expo-background-task',
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
 };

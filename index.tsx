@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from '@/App';
+import { defineStepSyncTask } from '@/features/steps/stepSyncTask';
 import { startCrashReporting } from '@/services/crashReporting';
 import { deviceAdapters } from '@/services/deviceAdapters';
 
@@ -10,4 +11,5 @@ if (!apiUrl) {
 }
 
 startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN);
+defineStepSyncTask(deviceAdapters);
 registerRootComponent(createApp(apiUrl, deviceAdapters));

@@ -5,6 +5,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSharing } from './browserFileSharing';
 import { browserMediaPicker } from './browserMediaPicker';
 import { browserNotifications } from './browserNotifications';
+import { browserStepStore } from './browserStepStore';
 import { shareTextToClipboard } from './clipboardTextSharing';
 import { indexedDbCacheStorage } from './indexedDbCacheStorage';
 import { indexedDbMediaFiles } from './indexedDbMediaFiles';
@@ -12,9 +13,11 @@ import { openCheckoutInPopup } from './popupCheckout';
 import { serverClock } from './serverClock';
 import { captureSvgView } from './svgViewCapture';
 import { tabTokenStorage } from './tabTokenStorage';
+import { timerBackgroundTasks } from './timerBackgroundTasks';
 import { typedQrScanner } from './typedQrScanner';
 
 export const browserAdapters: DeviceAdapters = {
+  backgroundTasks: timerBackgroundTasks,
   cacheStorage: indexedDbCacheStorage,
   captureView: captureSvgView,
   clock: serverClock,
@@ -27,5 +30,6 @@ export const browserAdapters: DeviceAdapters = {
   openCheckout: openCheckoutInPopup,
   qrScanner: typedQrScanner,
   shareText: shareTextToClipboard,
+  stepStore: browserStepStore,
   tokenStorage: tabTokenStorage,
 };

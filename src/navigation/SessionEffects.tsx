@@ -4,6 +4,7 @@ import { useOfflineLetters } from '@/features/letters/useOfflineLetters';
 import { usePushNotifications } from '@/features/notifications/usePushNotifications';
 import { useLocaleSync } from '@/features/profile/useLocaleSync';
 import { useLiveUpdates } from '@/features/session/useLiveUpdates';
+import { useStepSync } from '@/features/steps/useStepSync';
 
 /** Runs the background work of a signed-in user. Sign-out unmounts it. */
 export function SessionEffects() {
@@ -13,5 +14,6 @@ export function SessionEffects() {
   usePushNotifications();
   useReminders();
   useOfflineLetters();
+  useStepSync();
   return null;
 }

@@ -2,6 +2,7 @@ import { type ComponentType, createContext } from 'react';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
+import type { BackgroundTasks } from './backgroundTasks';
 import type { CacheStorage } from './cacheStorage';
 import type { OpenCheckout } from './checkout';
 import type { Clock } from './clock';
@@ -12,12 +13,14 @@ import type { MediaPicker } from './mediaPicker';
 import type { DatePickerProps } from './NativeDatePicker';
 import type { NotificationService } from './notifications';
 import type { QrScanner } from './qrScanner';
+import type { StepStore } from './steps/stepStore';
 import type { ShareText } from './textSharing';
 import type { TokenStorage } from './tokenStorage';
 import type { CaptureView } from './viewCapture';
 
 /** The capabilities of the device. Product code imports only the types, and an entry point supplies the values. */
 export interface DeviceAdapters {
+  backgroundTasks: BackgroundTasks;
   cacheStorage: CacheStorage;
   captureView: CaptureView;
   clock: Clock;
@@ -30,6 +33,7 @@ export interface DeviceAdapters {
   openCheckout: OpenCheckout;
   qrScanner: QrScanner;
   shareText: ShareText;
+  stepStore: StepStore;
   tokenStorage: TokenStorage;
 }
 

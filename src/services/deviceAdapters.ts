@@ -1,3 +1,4 @@
+import { expoBackgroundTasks } from './backgroundTasks';
 import { fileCacheStorage } from './cacheStorage';
 import { openCheckoutInBrowser } from './checkout';
 import { systemClock } from './clock';
@@ -9,11 +10,13 @@ import { expoMediaPicker } from './mediaPicker';
 import { NativeDatePicker } from './NativeDatePicker';
 import { expoNotificationService } from './notifications';
 import { cameraQrScanner } from './qrScanner';
+import { phoneStepStore } from './steps/phoneStepStore';
 import { shareTextWithSystem } from './textSharing';
 import { secureTokenStorage } from './tokenStorage';
 import { captureNativeView } from './viewCapture';
 
 export const deviceAdapters: DeviceAdapters = {
+  backgroundTasks: expoBackgroundTasks,
   cacheStorage: fileCacheStorage,
   captureView: captureNativeView,
   clock: systemClock,
@@ -26,5 +29,6 @@ export const deviceAdapters: DeviceAdapters = {
   openCheckout: openCheckoutInBrowser,
   qrScanner: cameraQrScanner,
   shareText: shareTextWithSystem,
+  stepStore: phoneStepStore,
   tokenStorage: secureTokenStorage,
 };

@@ -5,6 +5,7 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { FriendsRow } from '@/features/friends/FriendsRow';
 import { IntimateAccountsRow } from '@/features/intimateAccounts/IntimateAccountsRow';
 import { useProfile } from '@/features/profile/queries';
+import { StepsRow } from '@/features/steps/StepsRow';
 import { WalletCard } from '@/features/wallet/WalletCard';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 
@@ -23,6 +24,7 @@ export function MeScreen() {
         <ProfileStatistics />
         <WalletCard opensWallet />
         <IntimateAccountsRow />
+        <StepsRow />
         <FriendsRow />
       </ScrollBody>
     </Screen>

@@ -1,0 +1,1 @@
+export { StepPrivacyScreen as default } from '@/screens/steps/StepPrivacyScreen';

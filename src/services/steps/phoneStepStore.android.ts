@@ -1,0 +1,1 @@
+export { healthConnectStore as phoneStepStore } from './healthConnectStore';
