@@ -64,5 +64,6 @@ export const expoMediaFiles: MediaFiles = {
   deleteFile: async (location) => deleteIfPresent(getFile(location)),
   deleteArea: async (area, userId) => deleteIfPresent(getDirectory(area, userId)),
   // React Native reads a part with a `uri` natively, so the bytes never enter JavaScript. Android requires `type`.
-  createUploadBody: async (uri) => toFormData({ file: { uri, name: 'upload', type: 'application/octet-stream' } }),
+  createUploadBody: async (uri) =>
+    toFormData({ file: { uri, name: 'upload', type: 'application/octet-stream' } }, new FormData()),
 };

@@ -55,8 +55,8 @@ def encode_video(scene: Scene) -> bytes:
     frame_count = VIDEO_SECONDS * FRAME_RATE
     with av.open(output, "w", "mp4") as container:
         stream = container.add_stream("h264", FRAME_RATE, {"preset": "ultrafast"})
-        stream.width, stream.height = VIDEO_SIZE
-        stream.pix_fmt = "yuv420p"
+        stream.cctx.width, stream.cctx.height = VIDEO_SIZE
+        stream.cctx.pix_fmt = "yuv420p"
         for index in range(frame_count):
             image = draw_landscape(scene, *VIDEO_SIZE, index / frame_count)
             container.mux(stream.encode(av.VideoFrame.from_image(image)))

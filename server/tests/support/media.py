@@ -77,8 +77,8 @@ def generate_video(
         container.metadata["location"] = LOCATION_TAG
         options = {"x265-params": "log-level=none"} if codec == "hevc" else {}
         stream = container.add_stream(codec, Fraction(10_000, round(seconds * 1000)), options)
-        stream.width, stream.height = size
-        stream.pix_fmt = pixel_format
+        stream.cctx.width, stream.cctx.height = size
+        stream.cctx.pix_fmt = pixel_format
         if rotation:
             stream.set_display_rotation(rotation)
         audio_stream = audio_codec and container.add_stream(audio_codec, SAMPLE_RATE, layout="mono")
@@ -118,3 +118,8 @@ def create_media_element(media):
 
 async def upload_elements(client, *contents):
     return [create_media_element(await upload_media(client, content)) for content in contents]
+
+
+async def set_avatar(client, media_key):
+    profile = {"nickname": client.user.nickname, "avatarMediaKey": media_key, "avatarColorIndex": 0}
+    (await client.put("/me", json=profile)).raise_for_status()

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Drawing, MediaInfo, Stroke } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
+import { useToast } from '@/components/feedback/ToastProvider';
 import { TopBar } from '@/components/layout/TopBar';
 import { saveLocalMedia } from '@/features/media/mediaThunks';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -48,6 +49,7 @@ function PadContent({ onSave, onClose }: HandwritingPadProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const confirm = useConfirm();
+  const showToast = useToast();
   const dispatch = useAppDispatch();
   const { captureView } = useDeviceAdapters();
   const inkView = useRef<View>(null);
@@ -66,6 +68,8 @@ function PadContent({ onSave, onClose }: HandwritingPadProps) {
       return { media, drawing: cropStrokes(strokes, bounds) };
     },
     onSuccess: ({ media, drawing }) => onSave(media, drawing),
+    meta: { isErrorInline: true },
+    onError: () => showToast(t('handwriting.saveFailed'), 'error'),
   });
 
   async function requestClose() {

@@ -36,8 +36,6 @@ async function postMedia(body: object, byteSize: number, { onProgress, signal }:
   const { data } = await client.post<UploadMediaResponses, UploadMediaErrors, true>({
     url: '/media',
     security: [{ scheme: 'bearer', type: 'http' }],
-    // Without this header axios labels the body as URL-encoded, which Android refuses to send.
-    headers: { 'Content-Type': 'multipart/form-data' },
     body,
     timeout: Math.round(PROCESSING_TIMEOUT_MS + byteSize / SLOWEST_BYTES_PER_MS),
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),

@@ -1,5 +1,7 @@
 import type { UserSummary } from '@/api/generated/types.gen';
 import { InitialAvatar } from '@/components/InitialAvatar';
+import { MediaImage } from '@/features/media/MediaImage';
+import { radii } from '@/theme';
 
 interface UserAvatarProps {
   user: Pick<UserSummary, 'nickname' | 'avatarMediaKey' | 'avatarColorIndex'>;
@@ -7,5 +9,14 @@ interface UserAvatarProps {
 }
 
 export function UserAvatar({ user, size = 40 }: UserAvatarProps) {
-  return <InitialAvatar name={user.nickname} colorIndex={user.avatarColorIndex} size={size} />;
+  const initial = <InitialAvatar name={user.nickname} colorIndex={user.avatarColorIndex} size={size} />;
+  if (!user.avatarMediaKey) return initial;
+  return (
+    <MediaImage
+      mediaKey={user.avatarMediaKey}
+      variant="thumbnail"
+      placeholder={initial}
+      style={{ width: size, height: size, borderRadius: radii.full }}
+    />
+  );
 }

@@ -11,6 +11,7 @@ export const handwriting = {
   discardTitle: 'Discard this handwriting?',
   discardMessage: 'It hasn’t been added to your letter, and it can’t be brought back.',
   keepWriting: 'Keep writing',
+  saveFailed: 'Your handwriting couldn’t be saved. Check that your phone has free space, then try again.',
   skipReplay: 'Show all the handwriting',
 } as const;
 

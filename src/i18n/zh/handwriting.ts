@@ -11,6 +11,7 @@ export const handwriting = {
   discardTitle: '放弃这段手写？',
   discardMessage: '它还没有放进信里，放弃后无法找回。',
   keepWriting: '继续写',
+  saveFailed: '手写没能保存，请确认手机还有存储空间后重试。',
   skipReplay: '显示全部手写',
 };
 

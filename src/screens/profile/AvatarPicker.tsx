@@ -1,9 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ProfileInput } from '@/api/generated/types.gen';
+import { Button } from '@/components/Button';
 import { Touchable } from '@/components/Touchable';
+import { MediaSourceSheet } from '@/features/media/MediaSourceSheet';
 import { UserAvatar } from '@/features/profile/UserAvatar';
+import type { MediaSource } from '@/services/mediaPicker';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { AVATAR_COLORS } from '@/theme/colors';
 
@@ -12,15 +16,29 @@ type Avatar = Omit<ProfileInput, 'nickname'>;
 interface AvatarPickerProps {
   nickname: string;
   avatar: Avatar;
+  isUploading: boolean;
   onChange(avatar: Avatar): void;
+  onPickPhoto(source: MediaSource): void;
 }
 
-export function AvatarPicker({ nickname, avatar, onChange }: AvatarPickerProps) {
+export function AvatarPicker({ nickname, avatar, isUploading, onChange, onPickPhoto }: AvatarPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   return (
     <View style={styles.picker}>
       <UserAvatar user={{ nickname, ...avatar }} size={104} />
+      <Button
+        isCompact
+        variant="tonal"
+        icon="camera-outline"
+        label={avatar.avatarMediaKey ? t('media.changeAvatarPhoto') : t('media.addAvatarPhoto')}
+        isLoading={isUploading}
+        onPress={() => setIsSourceSheetOpen(true)}
+      />
+      {isSourceSheetOpen && (
+        <MediaSourceSheet kind="photo" onSelect={onPickPhoto} onClose={() => setIsSourceSheetOpen(false)} />
+      )}
       <View role="radiogroup" style={styles.swatches}>
         {AVATAR_COLORS.map((backgroundColor, index) => {
           const isSelected = avatar.avatarMediaKey === null && avatar.avatarColorIndex === index;

@@ -12,7 +12,9 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/textSchema';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { useUploadPhoto } from '@/features/media/useUploadPhoto';
 import { useUpdateProfile } from '@/features/profile/queries';
+import type { MediaSource } from '@/services/mediaPicker';
 import { spacing } from '@/theme';
 
 import { AvatarPicker } from './AvatarPicker';
@@ -32,6 +34,7 @@ interface ProfileFormProps {
 export function ProfileForm({ profile, header, submitLabel, onSaved }: ProfileFormProps) {
   const { t } = useTranslation();
   const updateProfile = useUpdateProfile();
+  const { uploadPhoto, isUploading } = useUploadPhoto();
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: {
@@ -41,6 +44,11 @@ export function ProfileForm({ profile, header, submitLabel, onSaved }: ProfileFo
   });
   const [nickname, avatar] = useWatch({ control, name: ['nickname', 'avatar'] });
 
+  async function pickPhoto(source: MediaSource) {
+    const photo = await uploadPhoto(source);
+    if (photo) setValue('avatar', { ...avatar, avatarMediaKey: photo.key });
+  }
+
   const submitForm = handleSubmit((values) =>
     updateProfile.mutate({ body: { nickname: values.nickname, ...values.avatar } }, { onSuccess: onSaved }),
   );
@@ -49,7 +57,13 @@ export function ProfileForm({ profile, header, submitLabel, onSaved }: ProfileFo
     <>
       <ScrollBody contentContainerStyle={styles.body}>
         {header}
-        <AvatarPicker nickname={nickname} avatar={avatar} onChange={(value) => setValue('avatar', value)} />
+        <AvatarPicker
+          nickname={nickname}
+          avatar={avatar}
+          isUploading={isUploading}
+          onPickPhoto={pickPhoto}
+          onChange={(value) => setValue('avatar', value)}
+        />
         <FormTextField
           control={control}
           name="nickname"
@@ -58,11 +72,11 @@ export function ProfileForm({ profile, header, submitLabel, onSaved }: ProfileFo
           characterLimit={MAX_NICKNAME_CHARACTERS}
           autoComplete="nickname"
           returnKeyType="done"
-          onSubmitEditing={() => void submitForm()}
+          onSubmitEditing={() => !isUploading && void submitForm()}
         />
       </ScrollBody>
       <BottomBar>
-        <Button label={submitLabel} isLoading={updateProfile.isPending} onPress={submitForm} />
+        <Button label={submitLabel} isLoading={updateProfile.isPending} isDisabled={isUploading} onPress={submitForm} />
       </BottomBar>
     </>
   );

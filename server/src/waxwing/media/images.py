@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 
 from waxwing.media.errors import TooManyPixelsError, UnsupportedMediaError
 from waxwing.media.models import MediaKind
@@ -50,10 +50,13 @@ def decode_image(path: Path) -> Image.Image:
         if source.width * source.height > MAX_IMAGE_PIXELS:
             raise create_pixel_error(MAX_IMAGE_PIXELS)
         color_profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
+        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
         source.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-        image = ImageOps.exif_transpose(source).convert("RGBA" if source.has_transparency_data else "RGB")
+        image = source.convert("RGBA" if source.has_transparency_data else "RGB")
     image.info = {"icc_profile": color_profile}
-    return image
+    # Only the orientation is carried over, because exif_transpose fails when it rewrites a damaged tag.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
 
 
 def save_image(image: Image.Image, path: Path) -> None:

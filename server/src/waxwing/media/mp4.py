@@ -41,10 +41,10 @@ def create_copier(output: OutputContainer, stream: av.VideoStream | av.AudioStre
 
 
 def create_audio_writer(source: av.AudioStream, output: OutputContainer) -> PacketWriter:
-    if source.codec_context.codec.canonical_name == "aac":
+    if source.cctx.codec.canonical_name == "aac":
         return create_copier(output, output.add_stream_from_template(source, opaque=True))
 
-    layout = "mono" if source.layout.nb_channels == 1 else "stereo"
+    layout = "mono" if source.cctx.layout.nb_channels == 1 else "stereo"
     stream = output.add_stream("aac", AUDIO_SAMPLE_RATE, layout=layout, bit_rate=AUDIO_BIT_RATE)
     sample_count = 0
 
@@ -63,19 +63,21 @@ def create_audio_writer(source: av.AudioStream, output: OutputContainer) -> Pack
 
 
 def create_video_writer(source: av.VideoStream, output: OutputContainer, rotation: int) -> PacketWriter:
-    codec_name = source.codec_context.codec.canonical_name
-    if source.pix_fmt in PLAYABLE_PIXEL_FORMATS.get(codec_name, ()):
+    codec_name = source.cctx.codec.canonical_name
+    if source.cctx.pix_fmt in PLAYABLE_PIXEL_FORMATS.get(codec_name, ()):
         copy = output.add_stream_from_template(source, opaque=True)
         if codec_name == "hevc":
             # iOS does not play FFmpeg's default tag, hev1.
-            copy.codec_context.codec_tag = "hvc1"
+            copy.cctx.codec_tag = "hvc1"
         return create_copier(output, copy)
 
-    scale = min(1, MAX_ENCODED_EDGE_PIXELS / max(source.width, source.height))
+    scale = min(1, MAX_ENCODED_EDGE_PIXELS / max(source.cctx.width, source.cctx.height))
     stream = output.add_stream("h264", options={"preset": "veryfast"}, time_base=ENCODED_TIME_BASE)
     # 4:2:0 chroma needs even dimensions.
-    stream.width, stream.height = (max(2, round(edge * scale / 2) * 2) for edge in (source.width, source.height))
-    stream.pix_fmt = "yuv420p"
+    stream.cctx.width, stream.cctx.height = (
+        max(2, round(edge * scale / 2) * 2) for edge in (source.cctx.width, source.cctx.height)
+    )
+    stream.cctx.pix_fmt = "yuv420p"
     if rotation:
         stream.set_display_rotation(rotation)
 

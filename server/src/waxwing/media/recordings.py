@@ -113,9 +113,9 @@ def measure_video_seconds(path: Path) -> float:
     """Return the duration of the video stream, after checking its limits without decoding a frame."""
     with open_recording(path) as container:
         stream = find_video_stream(container)
-        if stream is None or stream.codec_context is None or stream.time_base is None:
+        if stream is None or stream.cctx is None or stream.time_base is None:
             raise UnsupportedMediaError("video stream has no decoder")
-        if stream.width * stream.height > MAX_VIDEO_PIXELS:
+        if stream.cctx.width * stream.cctx.height > MAX_VIDEO_PIXELS:
             raise create_pixel_error(MAX_VIDEO_PIXELS)
         start_times: list[int] = []
         end_time = 0

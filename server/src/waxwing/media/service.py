@@ -1,4 +1,5 @@
 import asyncio
+import math
 from collections.abc import AsyncIterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
@@ -30,7 +31,7 @@ def check_file_size(byte_size: int) -> None:
     if byte_size > MAX_LETTER_MEDIA_BYTES:
         raise MediaTooLargeError(
             f"byte_size={byte_size} exceeds limit={MAX_LETTER_MEDIA_BYTES}",
-            megabytes=round(byte_size / BYTES_PER_MEGABYTE, 1),
+            megabytes=math.ceil(10 * byte_size / BYTES_PER_MEGABYTE) / 10,
             limit=MAX_LETTER_MEDIA_BYTES // BYTES_PER_MEGABYTE,
         )
 
