@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsModerator } from '@/features/moderation/queries';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 const TABS = [
@@ -14,12 +15,14 @@ const TABS = [
   { routeName: 'days', labelKey: 'days', icon: 'calendar-clear' },
   { routeName: 'me', labelKey: 'me', icon: 'person' },
 ] as const;
+const MODERATOR_TAB = { routeName: 'moderator', labelKey: 'moderator', icon: 'shield-checkmark' } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isModerator = useIsModerator();
 
-  const tabs = TABS.map(({ routeName, labelKey, icon }) => {
+  const tabs = [...TABS, ...(isModerator ? [MODERATOR_TAB] : [])].map(({ routeName, labelKey, icon }) => {
     const isSelected = state.routes[state.index]?.name === routeName;
     const color = isSelected ? 'primary' : 'onSurfaceVariant';
     return (
@@ -33,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
           <Icon name={isSelected ? icon : `${icon}-outline`} size={20} color={color} />
         </View>
-        <Text variant="tabLabel" color={color} maxFontSizeMultiplier={1.3}>
+        <Text variant="tabLabel" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
           {t(`common.tabs.${labelKey}`)}
         </Text>
       </Touchable>

@@ -37,7 +37,7 @@ export const common = {
   discardMessage: 'What you entered here hasn’t been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
-  tabs: { mailbox: 'Mailbox', explore: 'Explore', write: 'Write', days: 'Days', me: 'Me' },
+  tabs: { mailbox: 'Mailbox', explore: 'Explore', write: 'Write', days: 'Days', me: 'Me', moderator: 'Moderate' },
 } as const;
 
 export const commonErrors = {

@@ -37,7 +37,7 @@ export const common = {
   discardMessage: '这里填写的内容还没有保存。',
   discard: '放弃',
   keepEditing: '继续编辑',
-  tabs: { mailbox: '信箱', explore: '发现', write: '写信', days: '日子', me: '我' },
+  tabs: { mailbox: '信箱', explore: '发现', write: '写信', days: '日子', moderator: '管理', me: '我' },
 };
 
 export const commonErrors = {

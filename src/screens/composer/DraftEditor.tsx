@@ -17,6 +17,7 @@ import { ComposerToolbar } from './ComposerToolbar';
 import { ComposerTopBar } from './ComposerTopBar';
 import { DraftNotices } from './DraftNotices';
 import { ElementList } from './elements/ElementList';
+import { OpenLetterSheet } from './OpenLetterSheet';
 import { PaperHeader } from './PaperHeader';
 import { RecipientSheet } from './RecipientSheet';
 import { ScheduleSheet } from './ScheduleSheet';
@@ -39,8 +40,12 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
   const textEditors = useTextEditors();
   const { maxYears } = useScheduleOptions(draftId);
   const runBeforeSend = useBeforeSend(draftId);
-  const [openSheet, setOpenSheet] = useState<'recipient' | 'schedule' | 'stationery' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'recipient' | 'schedule' | 'stationery' | 'openLetter' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+
+  const sendContent = async (content: DraftContent) => {
+    if (await runBeforeSend()) onSend(content);
+  };
 
   const validateAndSend = async () => {
     const draft = selectDraft(store.getState(), draftId);
@@ -52,8 +57,10 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
       setOpenSheet('recipient');
     } else if (sendAt && getScheduleError(new Date(sendAt), clock.now(), maxYears)) {
       setOpenSheet('schedule');
-    } else if (await runBeforeSend()) {
-      onSend(draft.content);
+    } else if (recipient.kind === 'open') {
+      setOpenSheet('openLetter');
+    } else {
+      await sendContent(draft.content);
     }
   };
 
@@ -77,6 +84,7 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
       </ScrollView>
       <ComposerToolbar draftId={draftId} textEditors={textEditors} />
       {openSheet === 'recipient' && <RecipientSheet draftId={draftId} onClose={closeSheet} />}
+      {openSheet === 'openLetter' && <OpenLetterSheet draftId={draftId} onConfirm={sendContent} onClose={closeSheet} />}
       {openSheet === 'schedule' && <ScheduleSheet draftId={draftId} onClose={closeSheet} />}
       {openSheet === 'stationery' && <StationerySheet draftId={draftId} onClose={closeSheet} />}
     </>

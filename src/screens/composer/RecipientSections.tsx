@@ -18,6 +18,13 @@ export function RecipientSections(props: RecipientSectionProps) {
         onPress={() => onSelect({ kind: 'self', id: null, name: '' })}
       />
       <FriendRecipients {...props} />
+      <ChoiceRow
+        icon="earth-outline"
+        title={t('drafts.recipients.open')}
+        subtitle={t('gallery.openLetterHint')}
+        isSelected={selected?.kind === 'open'}
+        onPress={() => onSelect({ kind: 'open', id: null, name: '' })}
+      />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useConfirm } from '@/components/feedback/ConfirmProvider';
 import { ActionSheet } from '@/components/layout/ActionSheet';
 import { useRemoveFriend } from '@/features/friends/queries';
 import { useConfirmBlock } from '@/features/friends/useConfirmBlock';
+import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 
 /** Open while `friend` is set. It stays mounted after closing, so that its mutations can report their result. */
 export function FriendMenu({ friend, onClose }: { friend: UserSummary | null; onClose(): void }) {
@@ -13,7 +14,8 @@ export function FriendMenu({ friend, onClose }: { friend: UserSummary | null; on
   const confirm = useConfirm();
   const confirmBlock = useConfirmBlock();
   const removeFriend = useRemoveFriend();
-  if (!friend) return null;
+  const { createReportAction, reportSheet } = useSafetyActions();
+  if (!friend) return reportSheet;
   const { id, nickname } = friend;
 
   const writeLetter = () =>
@@ -39,6 +41,7 @@ export function FriendMenu({ friend, onClose }: { friend: UserSummary | null; on
       actions={[
         { label: t('friends.write'), icon: 'create-outline', onPress: writeLetter },
         { label: t('friends.remove'), icon: 'person-remove-outline', isDestructive: true, onPress: confirmRemoval },
+        createReportAction({ targetType: 'user', targetId: id }),
         { label: t('friends.block'), icon: 'ban-outline', isDestructive: true, onPress: () => confirmBlock(friend) },
       ]}
     />

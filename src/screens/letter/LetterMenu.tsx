@@ -1,28 +1,32 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LetterDetail } from '@/api/generated/types.gen';
-import { IconButton } from '@/components/IconButton';
-import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
+import type { SheetAction } from '@/components/layout/ActionSheet';
+import { MenuButton } from '@/components/layout/MenuButton';
+import { usePublicationActions } from '@/features/gallery/usePublicationActions';
+import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 
 import { useDeleteAction } from './useDeleteAction';
 
 /** The Letter view's buttons in the top bar, and the sheets that they open. */
 export function LetterMenu({ letter, onReplay }: { letter: LetterDetail; onReplay(): void }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const publicationActions = usePublicationActions(letter);
+  const { createReportAction, reportSheet } = useSafetyActions();
   const deleteAction = useDeleteAction(letter);
   const canReplay = !letter.isUnread && (letter.trigger !== 'none' || letter.elementKinds.includes('handwriting'));
 
   const actions: SheetAction[] = [];
   if (canReplay) actions.push({ label: t('letter.replay'), icon: 'mail-open-outline', onPress: onReplay });
+  actions.push(...publicationActions);
+  if (!letter.isSent) actions.push(createReportAction({ targetType: 'letter', targetId: letter.id }));
   if (letter.deliveredAt) actions.push(deleteAction);
 
   if (actions.length === 0) return null;
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setIsOpen(true)} />
-      {isOpen && <ActionSheet title={t('letter.menuTitle')} actions={actions} onClose={() => setIsOpen(false)} />}
+      <MenuButton title={t('letter.menuTitle')} actions={actions} />
+      {reportSheet}
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { CaseLetterScreen as default } from '@/screens/moderation/CaseLetterScreen';

@@ -1,0 +1,1 @@
+export { HistoricalLetterScreen as default } from '@/screens/moderation/HistoricalLetterScreen';

@@ -1,0 +1,118 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type TextInput, View } from 'react-native';
+
+import type { PostComment, PostDetail } from '@/api/generated/types.gen';
+import { Button } from '@/components/Button';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
+import { MessageBar } from '@/components/form/MessageBar';
+import { usePageItems } from '@/components/PaginatedList';
+import { Text } from '@/components/Text';
+import { openAuthor } from '@/features/gallery/navigation';
+import { PostArticle } from '@/features/gallery/PostArticle';
+import { PostCounts } from '@/features/gallery/PostCounts';
+import { useComments, useCreateComment } from '@/features/gallery/queries';
+import { UnderReviewNotice } from '@/features/moderation/UnderReviewNotice';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useNow } from '@/services/clock';
+import { createThemedStyles, spacing } from '@/theme';
+
+import { CommentRow } from './CommentRow';
+import { useCommentMenu } from './useCommentMenu';
+
+interface PostThreadProps {
+  post: PostDetail;
+  refetchPost(): Promise<unknown>;
+}
+
+/** The letter above its comments. PaginatedList would remount the letter, and stop its media, at the first comment. */
+export function PostThread({ post, refetchPost }: PostThreadProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useNow();
+  const listRef = useRef<FlashListRef<PostComment>>(null);
+  const inputRef = useRef<TextInput>(null);
+  const query = useComments(post.id);
+  const comments = usePageItems(query.data);
+  const createComment = useCreateComment();
+  const { openMenu, menuElement } = useCommentMenu();
+  const refreshControl = useRefreshControl(() => Promise.all([refetchPost(), query.refetch()]));
+  const [isDirty, setIsDirty] = useState(false);
+  useConfirmDiscard(isDirty);
+
+  const isPostedCommentFirst = createComment.isSuccess && comments[0]?.id === createComment.data.id;
+  useEffect(() => {
+    if (isPostedCommentFirst) void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
+  }, [isPostedCommentFirst]);
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  };
+  const retryButton = query.isFetchNextPageError ? (
+    <Button label={t('common.retryMore')} variant="text" onPress={loadNextPage} />
+  ) : null;
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={comments}
+        keyExtractor={(comment) => comment.id}
+        renderItem={({ item }) => <CommentRow comment={item} now={now} onOpenMenu={openMenu} />}
+        onEndReached={loadNextPage}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            {post.isUnderReview && <UnderReviewNotice style={styles.notice} />}
+            <PostArticle post={post} onPressAuthor={openAuthor} />
+            <View style={styles.commentsHeading}>
+              <Text role="heading" variant="heading">
+                {t('gallery.comments')}
+              </Text>
+              <PostCounts post={post} onPressComments={() => inputRef.current?.focus()} />
+            </View>
+          </>
+        }
+        ListEmptyComponent={
+          query.data ? (
+            <Text color="onSurfaceVariant" align="center" style={styles.emptyMessage}>
+              {t('gallery.noComments')}
+            </Text>
+          ) : (
+            <QueryFallback query={query} />
+          )
+        }
+        ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : retryButton}
+      />
+      <MessageBar
+        label={t('gallery.commentField')}
+        sendLabel={t('gallery.sendComment')}
+        inputRef={inputRef}
+        onDirtyChange={setIsDirty}
+        onSend={(text) => createComment.mutateAsync({ path: { post_id: post.id }, body: { text } })}
+      />
+      {menuElement}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  notice: { marginBottom: spacing.lg },
+  commentsHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: spacing.gutter,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outlineVariant,
+  },
+  emptyMessage: { paddingVertical: spacing.xl },
+}));
