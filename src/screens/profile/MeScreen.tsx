@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { DraftsRow } from '@/features/drafts/DraftsRow';
 import { FriendsRow } from '@/features/friends/FriendsRow';
 import { IntimateAccountsRow } from '@/features/intimateAccounts/IntimateAccountsRow';
 import { useProfile } from '@/features/profile/queries';
@@ -26,6 +27,7 @@ export function MeScreen() {
         <IntimateAccountsRow />
         <StepsRow />
         <FriendsRow />
+        <DraftsRow />
       </ScrollBody>
     </Screen>
   );
