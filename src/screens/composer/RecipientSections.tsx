@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import type { RecipientSectionProps } from '@/features/composer/recipientSection';
+import { AccountChoices } from '@/features/intimateAccounts/AccountChoices';
 
 import { FriendRecipients } from './FriendRecipients';
 
@@ -17,6 +18,7 @@ export function RecipientSections(props: RecipientSectionProps) {
         isSelected={selected?.kind === 'self'}
         onPress={() => onSelect({ kind: 'self', id: null, name: '' })}
       />
+      <AccountChoices selectedId={selected?.id} onSelect={onSelect} />
       <FriendRecipients {...props} />
       <ChoiceRow
         icon="earth-outline"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_SCHEDULE_YEARS } from '@/api/generated/limits';
 import { getMorning } from '@/features/composer/schedule';
+import { useOccurrences } from '@/features/days/queries';
 import { useNow } from '@/services/clock';
 
 const PRESET_YEARS = [1, 5, 10];
@@ -18,6 +19,7 @@ interface ScheduleOptions {
 export function useScheduleOptions(_draftId: string): ScheduleOptions {
   const { t } = useTranslation();
   const now = useNow();
+  const nextDay = useOccurrences(now).find(({ date }) => getMorning(date) > now);
 
   // Before 8:00, the morning of the anniversary would be just over a limit of the same number of years.
   const getAnniversary = (years: number) => addYears(getMorning(now) > now ? now : getMorning(now), years);
@@ -25,6 +27,7 @@ export function useScheduleOptions(_draftId: string): ScheduleOptions {
   return {
     presets: [
       { label: t('composer.schedule.tomorrowMorning'), date: getMorning(addDays(now, 1)) },
+      ...(nextDay ? [{ label: nextDay.day.title, date: getMorning(nextDay.date) }] : []),
       ...PRESET_YEARS.map((count) => ({
         label: t('composer.schedule.inYears', { count }),
         date: getAnniversary(count),

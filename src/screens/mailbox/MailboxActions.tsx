@@ -9,6 +9,11 @@ export function MailboxActions() {
   return (
     <>
       <IconButton icon="search-outline" label={t('mailbox.search.title')} onPress={() => router.push('/search')} />
+      <IconButton
+        icon="heart-circle-outline"
+        label={t('intimate.title')}
+        onPress={() => router.push('/intimate-accounts')}
+      />
     </>
   );
 }
