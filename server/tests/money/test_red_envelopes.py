@@ -14,6 +14,8 @@ from tests.support.money import (
 from waxwing.letters.models import RecipientKind
 from waxwing.letters.schemas import Recipient
 
+pytestmark = pytest.mark.usefixtures("reconciled_ledger")
+
 
 @pytest.fixture
 async def envelope(environment, lena, mei):

@@ -2,6 +2,8 @@ from uuid import uuid4
 
 from tests.support.letters import create_draft, send_draft
 from waxwing.providers.payments import PaymentEvent
+from waxwing.red_envelopes.schemas import EnvelopeTerms
+from waxwing.red_envelopes.service import create_envelope_order
 
 ADDRESS = {
     "name": "Mei Lin",
@@ -61,6 +63,23 @@ async def send_envelope(environment, sender, recipient, amount_cents=520, **cont
     order = await create_paid_order(environment, sender, create_envelope_item(draft, amount_cents))
     (await send_draft(sender, draft)).raise_for_status()
     return order
+
+
+async def create_reward(environment, sender, claimants, amount_cents, share_count=1):
+    """Return the pending order of a reward that claimants may claim, without the worry that would authorise it."""
+    order_id = uuid4()
+    terms = EnvelopeTerms(amount_cents=amount_cents, greeting="")
+    async with environment.context.session_factory.begin() as session:
+        await create_envelope_order(
+            session,
+            order_id,
+            sender.user.id,
+            terms,
+            environment.clock.now(),
+            share_count=share_count,
+            claimant_ids=[claimant.user.id for claimant in claimants],
+        )
+    return await sender.get_json(f"/orders/{order_id}")
 
 
 async def claim_envelope(client, order):
