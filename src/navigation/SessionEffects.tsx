@@ -2,6 +2,7 @@ import { useReminders } from '@/features/days/useReminders';
 import { useDraftSync } from '@/features/drafts/useDraftSync';
 import { useOfflineLetters } from '@/features/letters/useOfflineLetters';
 import { usePushNotifications } from '@/features/notifications/usePushNotifications';
+import { usePaymentRecovery } from '@/features/payments/usePaymentRecovery';
 import { useLocaleSync } from '@/features/profile/useLocaleSync';
 import { useLiveUpdates } from '@/features/session/useLiveUpdates';
 import { useStepSync } from '@/features/steps/useStepSync';
@@ -12,6 +13,7 @@ export function SessionEffects() {
   useLiveUpdates();
   useDraftSync();
   usePushNotifications();
+  usePaymentRecovery();
   useReminders();
   useOfflineLetters();
   useStepSync();

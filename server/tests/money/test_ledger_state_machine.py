@@ -64,7 +64,13 @@ class LedgerMachine(RuleBasedStateMachine):
         self.send_letter(order)
         return order
 
-    @rule(target=orders, amount_cents=AMOUNTS, is_envelope=st.booleans(), is_scheduled=st.booleans(), is_paid=st.booleans())
+    @rule(
+        target=orders,
+        amount_cents=AMOUNTS,
+        is_envelope=st.booleans(),
+        is_scheduled=st.booleans(),
+        is_paid=st.booleans(),
+    )
     def order_letter_item(self, amount_cents, is_envelope, is_scheduled, is_paid):
         send_at = self.environment.clock.now() + timedelta(hours=12) if is_scheduled else None
         draft = self.run(create_draft(self.sender, to=self.friend, send_at=send_at))

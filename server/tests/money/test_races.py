@@ -1,17 +1,18 @@
 import asyncio
 from collections import Counter
-from contextlib import AsyncExitStack
 from datetime import timedelta
+from itertools import cycle
 
+import httpx
 import pytest
 
 from tests.support.money import (
     claim_envelope,
     create_reward,
+    create_withdrawal_body,
     fund_wallet,
     get_balance_cents,
     get_order,
-    post_withdrawal,
     send_envelope,
     send_event,
 )
@@ -23,14 +24,14 @@ from waxwing.red_envelopes.expiry import expire_due_envelopes
 pytestmark = pytest.mark.usefixtures("reconciled_ledger")
 
 
-async def call_concurrently(server_urls, clients, send_request):
-    """Call send_request once for each of clients at the same time, alternating between the server processes."""
-    async with AsyncExitStack() as stack:
-        http_clients = [
-            await stack.enter_async_context(create_http_client(server_urls[index % len(server_urls)], client))
-            for index, client in enumerate(clients)
+async def post_concurrently(server_urls, clients, path, create_body=lambda: None):
+    """Post to path once as each of clients, all at the same time, alternating between the server processes."""
+    async with httpx.AsyncClient(timeout=60, trust_env=False, limits=httpx.Limits(max_keepalive_connections=0)) as http:
+        requests = [
+            http.post(server_url + path, json=create_body(), headers=client.headers)
+            for server_url, client in zip(cycle(server_urls), clients)
         ]
-        return await asyncio.gather(*map(send_request, http_clients))
+        return await asyncio.gather(*requests)
 
 
 async def test_200_claimants_share_a_20_share_envelope_exactly(environment, server_urls, create_client, lena):
@@ -38,7 +39,7 @@ async def test_200_claimants_share_a_20_share_envelope_exactly(environment, serv
     order = await create_reward(environment, lena, claimants, 20_000, share_count=20)
     await send_event(environment, "payment.succeeded", order)
 
-    responses = await call_concurrently(server_urls, claimants, lambda client: claim_envelope(client, order))
+    responses = await post_concurrently(server_urls, claimants, f"/red-envelopes/{order['id']}/claim")
 
     assert Counter(response.json().get("code") for response in responses) == {None: 20, "envelope_exhausted": 180}
     assert sum(response.json()["ownClaimCents"] for response in responses if response.is_success) == 20_000
@@ -47,7 +48,9 @@ async def test_200_claimants_share_a_20_share_envelope_exactly(environment, serv
 async def test_two_withdrawals_of_one_balance_have_one_winner(environment, server_urls, lena, mei):
     await fund_wallet(environment, lena, mei, 1000)
 
-    responses = await call_concurrently(server_urls, [mei, mei], lambda client: post_withdrawal(client, 1000))
+    responses = await post_concurrently(
+        server_urls, [mei, mei], "/wallet/withdrawals", lambda: create_withdrawal_body(1000)
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
     assert await get_balance_cents(mei) == 0

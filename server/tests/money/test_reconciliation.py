@@ -58,7 +58,9 @@ async def test_command_fails_on_a_discrepancy(database_url, begin_transaction, m
     assert f"check=wallet id={mei.user.id} difference_cents=600" in result.output
 
 
-@pytest.mark.parametrize("statement", [update(LedgerEntry).values(amount_cents=1), delete(LedgerEntry)], ids=["update", "delete"])
+@pytest.mark.parametrize(
+    "statement", [update(LedgerEntry).values(amount_cents=1), delete(LedgerEntry)], ids=["update", "delete"]
+)
 async def test_ledger_is_append_only(begin_transaction, statement):
     with pytest.raises(IntegrityError, match="append-only"):
         async with begin_transaction() as session:

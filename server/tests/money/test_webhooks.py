@@ -28,7 +28,9 @@ OTHER_SECRET = "whsec_YW5vdGhlci1zZWNyZXQ="
     [
         pytest.param(lambda body: {}, id="unsigned"),
         pytest.param(lambda body: create_webhook_headers(OTHER_SECRET, body), id="other secret"),
-        pytest.param(lambda body: create_webhook_headers(WEBHOOK_SECRET, body.replace("succeeded", "failed")), id="altered"),
+        pytest.param(
+            lambda body: create_webhook_headers(WEBHOOK_SECRET, body.replace("succeeded", "failed")), id="altered"
+        ),
         pytest.param(
             lambda body: create_webhook_headers(WEBHOOK_SECRET, body, datetime.now(UTC) - timedelta(minutes=6)),
             id="stale",
@@ -50,7 +52,12 @@ async def test_unverified_event_changes_nothing(anonymous, lena, pending_order, 
 
 @pytest.mark.parametrize(
     ("overrides", "expected_status"),
-    [({"amount_cents": 519}, 422), ({"amount_cents": 521}, 422), ({"currency": "USD"}, 422), ({"reference": uuid4()}, 404)],
+    [
+        ({"amount_cents": 519}, 422),
+        ({"amount_cents": 521}, 422),
+        ({"currency": "USD"}, 422),
+        ({"reference": uuid4()}, 404),
+    ],
 )
 async def test_mismatched_event_changes_nothing(environment, lena, pending_order, overrides, expected_status):
     event = create_event("payment.succeeded", pending_order, **overrides)
@@ -62,7 +69,9 @@ async def test_mismatched_event_changes_nothing(environment, lena, pending_order
 
 
 async def test_signed_body_that_is_not_json_is_refused(anonymous):
-    response = await anonymous.post("/webhooks/payments", content="{", headers=create_webhook_headers(WEBHOOK_SECRET, "{"))
+    response = await anonymous.post(
+        "/webhooks/payments", content="{", headers=create_webhook_headers(WEBHOOK_SECRET, "{")
+    )
 
     assert response.status_code == 422
 

@@ -91,6 +91,14 @@ async def fund_wallet(environment, sender, recipient, amount_cents):
     (await claim_envelope(recipient, order)).raise_for_status()
 
 
-async def post_withdrawal(client, amount_cents, withdrawal_id=None, account_number="GB33 BUKB 2020 1555 5555 55"):
-    body = {"amountCents": amount_cents, "accountName": "Mei Lin", "accountNumber": account_number}
-    return await client.post("/wallet/withdrawals", json={"id": str(withdrawal_id or uuid4()), **body})
+def create_withdrawal_body(amount_cents, withdrawal_id=None, account_number="6222 0212 3456 7891"):
+    return {
+        "id": str(withdrawal_id or uuid4()),
+        "amountCents": amount_cents,
+        "accountName": "Mei Lin",
+        "accountNumber": account_number,
+    }
+
+
+async def post_withdrawal(client, amount_cents, withdrawal_id=None, **account):
+    return await client.post("/wallet/withdrawals", json=create_withdrawal_body(amount_cents, withdrawal_id, **account))

@@ -16,7 +16,8 @@ export function usePaymentRecovery(): void {
   const resumePayment = useStableCallback(([order]: OrderDetail[]) => {
     // On any other screen, a link or the user has already chosen where to go.
     if (!order || pathname !== '/') return;
-    router.push({ pathname: getPaymentPath(order.id), params: { isResumed: 'true' } });
+    if (order.letterId) router.push({ pathname: '/compose', params: { draftId: order.letterId } });
+    router.push(getPaymentPath(order.id));
   });
 
   useEffect(() => {

@@ -5,6 +5,8 @@ import { describeError } from '@/api/errors';
 import { getOrderQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { createOrder } from '@/api/generated/sdk.gen';
 import type { OrderInput } from '@/api/generated/types.gen';
+import { syncDraft } from '@/features/drafts/pushDrafts';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { useIdempotencyKey } from './useIdempotencyKey';
@@ -25,10 +27,12 @@ export function getPaymentPath(orderId: string): string {
 /** Creates an order and opens the Payment screen, which comes back to the caller. The caller shows `errorMessage`. */
 export function usePlaceOrder({ onCreated, replacesScreen }: PlaceOrderOptions = {}) {
   const queryClient = useQueryClient();
+  const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const { getId, resetId } = useIdempotencyKey();
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (item: OrderItem) => {
+      if ('letterId' in item) await dispatch(syncDraft(item.letterId));
       return (await createOrder({ body: { id: getId(item), item }, throwOnError: true })).data;
     },
     meta: { invalidates: ['orders'], isErrorInline: true },

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 import { ArrangeChip } from './ArrangeChip';
+import { RedEnvelopeChip } from './RedEnvelopeChip';
 import { ScheduleChip } from './ScheduleChip';
 import { StationeryChip } from './StationeryChip';
 import { TriggerChip } from './TriggerChip';
@@ -18,6 +19,7 @@ export function OptionChips({ draftId }: { draftId: string }) {
     >
       <TriggerChip draftId={draftId} />
       <ScheduleChip draftId={draftId} />
+      <RedEnvelopeChip draftId={draftId} />
       <StationeryChip draftId={draftId} />
       <ArrangeChip draftId={draftId} />
     </ScrollView>

@@ -7,6 +7,7 @@ import { removeBlankText } from '@/features/drafts/elements';
 import { getRecipientName } from '@/features/drafts/recipientName';
 import { LetterReader } from '@/features/letters/LetterReader';
 import { useProfile } from '@/features/profile/queries';
+import { LetterEnvelope } from '@/features/redEnvelopes/LetterEnvelope';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useNow } from '@/services/clock';
 
@@ -39,6 +40,7 @@ export function PreviewScreen() {
       title={t('composer.preview')}
       arrivalLabel={t('composer.preview')}
       postmarkDate={sendAt ?? now}
+      footer={draft.serverRevision > 0 && <LetterEnvelope letterId={draftId} />}
     />
   );
 }

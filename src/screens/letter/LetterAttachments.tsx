@@ -1,6 +1,7 @@
 import type { LetterDetail } from '@/api/generated/types.gen';
+import { LetterEnvelope } from '@/features/redEnvelopes/LetterEnvelope';
 
 /** What was sent with the letter. It is shown on the paper, which spaces its children. */
-export function LetterAttachments(_props: { letter: LetterDetail }) {
-  return <></>;
+export function LetterAttachments({ letter }: { letter: LetterDetail }) {
+  return <>{letter.attachmentKinds.includes('envelope') && <LetterEnvelope letterId={letter.id} />}</>;
 }

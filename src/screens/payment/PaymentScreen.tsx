@@ -12,13 +12,13 @@ import { PendingPayment } from './PendingPayment';
 
 export function PaymentScreen() {
   const { t } = useTranslation();
-  const { id, isResumed } = useLocalSearchParams<{ id: string; isResumed?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const query = useOrder(id);
   const order = query.data;
 
   const returnToCaller = () => {
-    // After a restart, the Composer that started the payment is no longer below this screen.
-    if (order?.letterId && (isResumed || !router.canGoBack())) {
+    // If the gateway's return link restarted the app, no Composer is below this screen.
+    if (order?.letterId && !router.canGoBack()) {
       router.replace({ pathname: '/compose', params: { draftId: order.letterId } });
     } else {
       goBack();
