@@ -72,6 +72,13 @@ async def test_other_color_modes_are_served_as_rgb(lena, mode, image_format):
     assert (await download_image(lena, media)).mode == "RGB"
 
 
+@pytest.mark.parametrize(("size", "expected_size"), [((1, 6000), (1, 640)), ((6000, 1), (640, 1))])
+async def test_narrow_strip_has_a_thumbnail(lena, size, expected_size):
+    media = await upload_media(lena, generate_photo(size))
+
+    assert (await download_image(lena, media, "thumbnailUrl")).size == expected_size
+
+
 async def test_photo_at_the_pixel_limit_is_accepted(lena):
     response = await post_media(lena, encode_image(Image.new("1", (10_000, 5_000)), "PNG"))
 

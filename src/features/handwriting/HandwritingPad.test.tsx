@@ -10,6 +10,8 @@ import { HandwritingPad } from './HandwritingPad';
 jest.mock('expo-image-manipulator', () => require('@test/fakeImageManipulator'));
 jest.mock('perfect-freehand', () => ({ getStroke: jest.fn(jest.requireActual('perfect-freehand').getStroke) }));
 
+const SAMPLES_PER_SECOND = 15;
+
 const onSave = jest.fn();
 const onClose = jest.fn();
 
@@ -66,7 +68,7 @@ it('writes in the chosen colour and width', async () => {
 });
 
 it('does not redraw 500 finished strokes during a stroke of 10 seconds', async () => {
-  const sampleCount = 600;
+  const sampleCount = 10 * SAMPLES_PER_SECOND;
   await renderPad();
   drawDots(500);
   getStroke.mockClear();

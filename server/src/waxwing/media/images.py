@@ -28,8 +28,8 @@ def process_image(source_path: Path, output_directory: Path) -> ProcessedMedia |
         return None
     except Image.DecompressionBombError as error:
         raise create_pixel_error(MAX_IMAGE_PIXELS) from error
-    # Pillow reports a damaged PNG chunk as SyntaxError.
-    except (OSError, ValueError, SyntaxError) as error:
+    # Pillow reports a damaged PNG chunk as SyntaxError, and an empty EXIF value as IndexError.
+    except (OSError, ValueError, SyntaxError, IndexError) as error:
         raise UnsupportedMediaError(f"image decoding failed with {type(error).__name__}") from error
 
     path = output_directory / "image"
@@ -51,12 +51,17 @@ def decode_image(path: Path) -> Image.Image:
             raise create_pixel_error(MAX_IMAGE_PIXELS)
         color_profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
         orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
-        source.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-        image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+        image = shrink_image(source.convert("RGBA" if source.has_transparency_data else "RGB"), MAX_EDGE_PIXELS)
     image.info = {"icc_profile": color_profile}
     # Only the orientation is carried over, because exif_transpose fails when it rewrites a damaged tag.
     image.getexif()[ExifTags.Base.Orientation] = orientation
     return ImageOps.exif_transpose(image)
+
+
+def shrink_image(image: Image.Image, edge_pixels: int) -> Image.Image:
+    # Image.thumbnail() rounds the short side of a narrow strip down to 0.
+    scale = min(1, edge_pixels / max(image.size))
+    return image.resize((max(1, round(image.width * scale)), max(1, round(image.height * scale))))
 
 
 def save_image(image: Image.Image, path: Path) -> None:
@@ -65,8 +70,6 @@ def save_image(image: Image.Image, path: Path) -> None:
 
 
 def save_thumbnail(image: Image.Image, output_directory: Path, edge_pixels: int = THUMBNAIL_EDGE_PIXELS) -> Path:
-    thumbnail = image.copy()
-    thumbnail.thumbnail((edge_pixels, edge_pixels))
     path = output_directory / "thumbnail"
-    save_image(thumbnail, path)
+    save_image(shrink_image(image, edge_pixels), path)
     return path
