@@ -2,7 +2,6 @@ from waxwing.core.text import LocalizedText
 
 PAGE_TEXTS = {
     "letter_from": LocalizedText(en="A letter from {name}", zh="{name} 的来信"),
-    "for_recipient": LocalizedText(en="for {name}", zh="{name} 收"),
     "tap_seal": LocalizedText(en="Tap the seal to open", zh="轻点火漆印，拆开信封"),
     "break_seal": LocalizedText(en="Break the seal", zh="拆开火漆印"),
     "photo": LocalizedText(en="Photo", zh="照片"),

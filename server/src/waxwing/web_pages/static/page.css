@@ -24,7 +24,6 @@ footer em { font: italic 15px/25px Newsreader, serif; }
 .envelope .front { z-index: 2; }
 .envelope .flap { z-index: 3; transform-origin: top; }
 .folded-sheet { position: absolute; inset: 6% 7%; z-index: 1; border-radius: 3px; }
-.addressee { position: absolute; right: 8%; bottom: 7%; left: 8%; z-index: 3; overflow: hidden; color: var(--blue); font: 26px/32px Caveat, cursive; text-overflow: ellipsis; white-space: nowrap; }
 .seal { position: absolute; top: 53%; left: 50%; z-index: 4; width: 24%; padding: 0; border: 0; background: none; translate: -50% -50%; }
 .seal img { display: block; width: 100%; }
 button.seal { cursor: pointer; }

@@ -13,9 +13,6 @@
     <div class="folded-sheet" style="background-color: {{ get_paper_color(body.paper) }}"></div>
     <img class="front" src="assets/motifs/envelope-front.svg" alt="">
     <img class="flap" src="assets/motifs/envelope-flap.svg" alt="">
-    {% if letter.recipient_kind == "link" and letter.recipient_name %}
-    <span class="addressee">{{ page.translate("for_recipient", name=letter.recipient_name) }}</span>
-    {% endif %}
     <button class="seal" aria-label="{{ page.translate('break_seal') }}"><img src="assets/motifs/seal.svg" alt=""></button>
   </div>
   <p>{{ page.translate("tap_seal") }}</p>
