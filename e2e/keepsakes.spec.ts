@@ -32,7 +32,10 @@ test('a letter is addressed to anyone with the link', async ({ openApp }) => {
 
 test('a signed-out reader unseals a link and plays its voice note, until it is revoked', async ({ openApp }) => {
   const lena = await createUser('Lena');
-  const letterId = await sendLetter(lena, null, '', { recipient: ANYONE, elements: [await createMediaElement(lena, 'audio')] });
+  const letterId = await sendLetter(lena, null, '', {
+    recipient: ANYONE,
+    elements: [await createMediaElement(lena, 'audio')],
+  });
   const { url } = await callApi(lena, 'PUT', `/letters/${letterId}/link`);
   const readerPage = await openApp(null, url);
 
@@ -60,7 +63,13 @@ test('the export opens with no server', async ({ openApp }, testInfo) => {
   const download = page.waitForEvent('download');
   await getButton(page, 'Save or share the ZIP').click();
   const outputDirectory = testInfo.outputPath('export');
-  execFileSync('server/.venv/bin/python', ['-m', 'zipfile', '--extract', await (await download).path(), outputDirectory]);
+  execFileSync('server/.venv/bin/python', [
+    '-m',
+    'zipfile',
+    '--extract',
+    await (await download).path(),
+    outputDirectory,
+  ]);
 
   await page.context().setOffline(true);
   await page.goto(pathToFileURL(`${outputDirectory}/index.html`).href);

@@ -36,7 +36,10 @@ test('Letter links', async ({ openApp }) => {
 test('Export and deletion', async ({ openApp }, testInfo) => {
   const lena = await getSampleLogin('Lena');
   await captureScreen(await openApp(lena, '/settings/delete-account'), 'keepsakes/deletion');
-  await captureScreen(await openApp(lena, '/settings/export', { ...DARK, ...CHINESE }), 'keepsakes/export-dark-chinese');
+  await captureScreen(
+    await openApp(lena, '/settings/export', { ...DARK, ...CHINESE }),
+    'keepsakes/export-dark-chinese',
+  );
 
   const page = await openApp(lena, '/settings/export');
   await getButton(page, 'Start export').click();
@@ -46,7 +49,13 @@ test('Export and deletion', async ({ openApp }, testInfo) => {
   const download = page.waitForEvent('download');
   await getButton(page, 'Save or share the ZIP').click();
   const outputDirectory = testInfo.outputPath('export');
-  execFileSync('server/.venv/bin/python', ['-m', 'zipfile', '--extract', await (await download).path(), outputDirectory]);
+  execFileSync('server/.venv/bin/python', [
+    '-m',
+    'zipfile',
+    '--extract',
+    await (await download).path(),
+    outputDirectory,
+  ]);
   await page.goto(pathToFileURL(`${outputDirectory}/index.html`).href);
   await page.screenshot({ path: 'screenshots/keepsakes/export-index.png' });
   await page.getByRole('link', { name: /Mei/ }).first().click();

@@ -1,7 +1,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import console
+from dev import console, console_page
 from dev.environment import DevEnvironment
 from dev.fakes import storage
 from waxwing.app import create_app
@@ -13,6 +13,7 @@ def create_dev_app(environment: DevEnvironment) -> FastAPI:
     """Return the production app with the routes of the stand-ins added."""
     app = create_app(environment.context)
     app.state.environment = environment
+    app.include_router(console_page.router, include_in_schema=False)
     app.include_router(console.router, include_in_schema=False)
     app.include_router(storage.router, include_in_schema=False)
     environment.payment_service.mount_on(app)

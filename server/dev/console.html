@@ -53,7 +53,7 @@
 
       <h2 class="overline">Shipments</h2>
       {% for shipment in shipments %}
-      {% set path = "/dev/shipments/" ~ shipment.status.reference %}
+      {% set path = "/dev/shipments/" ~ shipment.status.order_id %}
       <div class="row">
         <span><strong>{{ shipment.status.address.name }}</strong> · {{ shipment.status.state }}{% if shipment.pdf_content %} · <a href="{{ path }}/pdf">PDF</a>{% endif %}</span>
         {% for outcome in ["shipped", "delivered", "failed"] %}

@@ -10,6 +10,8 @@ from waxwing.auth.codes import delete_expired_codes
 from waxwing.context import AppContext
 from waxwing.delivery.notices import ARRIVAL_EMAIL_HANDLER
 from waxwing.delivery.scheduler import deliver_due_letters
+from waxwing.exports.builder import BUILD_EXPORT_HANDLER
+from waxwing.exports.service import delete_expired_exports
 from waxwing.fulfillment.shipments import SUBMIT_SHIPMENT_HANDLER
 from waxwing.jobs.tasks import PeriodicTask, create_job_task
 from waxwing.media_access.cleanup import OBJECT_DELETION_HANDLER, delete_unreferenced_media
@@ -35,6 +37,8 @@ TASKS = [
     PeriodicTask("delete_expired_rate_limits", delete_expired_rate_limits, CLEANUP_INTERVAL),
     PeriodicTask("delete_unreferenced_media", delete_unreferenced_media, CLEANUP_INTERVAL),
     create_job_task(SUBMIT_SHIPMENT_HANDLER),
+    PeriodicTask("delete_expired_exports", delete_expired_exports, CLEANUP_INTERVAL),
+    create_job_task(BUILD_EXPORT_HANDLER),
     create_job_task(OBJECT_DELETION_HANDLER),
     create_job_task(ARRIVAL_EMAIL_HANDLER),
     create_job_task(CARD_REFUND_HANDLER),

@@ -43,7 +43,9 @@ async def dump_tables(begin_transaction):
 async def private_media_keys(environment, lena, mei, clock, begin_transaction):
     """Gives Lena data in every area, and returns the keys of her uploads that nobody else keeps."""
     async with begin_transaction() as session:
-        await session.execute(text("UPDATE users SET phone = :phone WHERE id = :id"), {"phone": PHONE, "id": lena.user.id})
+        await session.execute(
+            text("UPDATE users SET phone = :phone WHERE id = :id"), {"phone": PHONE, "id": lena.user.id}
+        )
     await register_push_token(lena)
     avatar = await upload_media(lena)
     await lena.put("/me", json={"nickname": "Lena", "avatarMediaKey": avatar["key"], "avatarColorIndex": 0})
@@ -58,7 +60,14 @@ async def private_media_keys(environment, lena, mei, clock, begin_transaction):
     account = await create_account(lena, kind="child", name=PRIVATE_TEXT)
     await account.add_note(lena, PRIVATE_TEXT)
     await account.send_letter(lena, text=PRIVATE_TEXT)
-    day = {"title": PRIVATE_TEXT, "date": "2027-02-06", "isLunar": False, "repeat": "none", "leadDays": 0, "recipient": None}
+    day = {
+        "title": PRIVATE_TEXT,
+        "date": "2027-02-06",
+        "isLunar": False,
+        "repeat": "none",
+        "leadDays": 0,
+        "recipient": None,
+    }
     (await lena.put(f"/important-days/{uuid4()}", json=day)).raise_for_status()
     await sync_steps(lena, {clock.now().date(): 76_391})
     await send_message(lena, await create_room(mei, lena), PRIVATE_TEXT)
@@ -76,7 +85,9 @@ async def test_no_table_keeps_personal_data(private_media_keys, environment, len
 
     needles = ["Lena", lena.user.email, lena.user.public_id, PHONE, PRIVATE_TEXT, "Plum Tree Lane", "BUKB", ",76391,"]
     dumps = await dump_tables(begin_transaction)
-    assert [(name, needle) for name, dump in dumps.items() for needle in needles + private_media_keys if needle in dump] == []
+    assert [
+        (name, needle) for name, dump in dumps.items() for needle in needles + private_media_keys if needle in dump
+    ] == []
 
 
 async def test_media_store_keeps_no_private_file(private_media_keys, environment, lena):

@@ -11,7 +11,8 @@ export function GetLinkButton({ letterId }: { letterId: string }) {
   const { t } = useTranslation();
   const createLink = useCreateLetterLink();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const showLink = () => createLink.mutate({ path: { letter_id: letterId } }, { onSuccess: () => setIsSheetOpen(true) });
+  const showLink = () =>
+    createLink.mutate({ path: { letter_id: letterId } }, { onSuccess: () => setIsSheetOpen(true) });
   return (
     <>
       <Button icon="link-outline" label={t('sharing.link.get')} isLoading={createLink.isPending} onPress={showLink} />

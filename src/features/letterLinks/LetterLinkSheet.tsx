@@ -34,8 +34,16 @@ export function LetterLinkSheet({ letterId, isWriter, onClose }: LetterLinkSheet
   const query = useLetterLink(letterId);
   const link = query.data;
   return (
-    <BottomSheet title={t('sharing.link.title')} onClose={onClose} footer={link && <LinkActions letterId={letterId} link={link} isWriter={isWriter} />}>
-      {link ? <Text color="onSurfaceVariant">{t(`sharing.link.explanations.${getExplanationKey(link, isWriter)}`)}</Text> : <QueryFallback query={query} />}
+    <BottomSheet
+      title={t('sharing.link.title')}
+      onClose={onClose}
+      footer={link && <LinkActions letterId={letterId} link={link} isWriter={isWriter} />}
+    >
+      {link ? (
+        <Text color="onSurfaceVariant">{t(`sharing.link.explanations.${getExplanationKey(link, isWriter)}`)}</Text>
+      ) : (
+        <QueryFallback query={query} />
+      )}
       {link?.url && <LinkAddress url={link.url} />}
     </BottomSheet>
   );
@@ -80,14 +88,41 @@ function LinkActions({ letterId, link, isWriter }: { letterId: string; link: Let
 
   return (
     <>
-      {isWriter && !link.isActive && !link.isTakenDown && <Button icon="link-outline" label={t('sharing.link.create')} isLoading={createLink.isPending} onPress={() => createLink.mutate({ path })} />}
-      {url && <Button icon="share-outline" label={t('sharing.link.share')} onPress={() => shareText(t('sharing.link.message', { url }))} />}
-      {link.isActive && <Button variant="destructiveText" label={t('sharing.link.revoke')} isLoading={revokeLink.isPending} onPress={confirmRevocation} />}
+      {isWriter && !link.isActive && !link.isTakenDown && (
+        <Button
+          icon="link-outline"
+          label={t('sharing.link.create')}
+          isLoading={createLink.isPending}
+          onPress={() => createLink.mutate({ path })}
+        />
+      )}
+      {url && (
+        <Button
+          icon="share-outline"
+          label={t('sharing.link.share')}
+          onPress={() => shareText(t('sharing.link.message', { url }))}
+        />
+      )}
+      {link.isActive && (
+        <Button
+          variant="destructiveText"
+          label={t('sharing.link.revoke')}
+          isLoading={revokeLink.isPending}
+          onPress={confirmRevocation}
+        />
+      )}
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  address: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, padding: spacing.xs, borderRadius: radii.field, backgroundColor: colors.surfaceVariant },
+  address: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    padding: spacing.xs,
+    borderRadius: radii.field,
+    backgroundColor: colors.surfaceVariant,
+  },
   url: { flex: 1 },
 }));

@@ -20,6 +20,7 @@ export const settings = {
   contactTitle: 'How to reach you',
   contactSubtitle: 'With both a phone number and an e-mail address, your letters still find you if one changes.',
   contactSaved: 'Saved. You can sign in with it now.',
+  yourData: 'Your data',
 } as const;
 
 export const settingsErrors = {} as const;

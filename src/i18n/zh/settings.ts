@@ -20,6 +20,7 @@ export const settings = {
   contactTitle: '联系方式',
   contactSubtitle: '同时留下手机号和邮箱，即使换了其中一个，信也能找到你。',
   contactSaved: '已保存，现在可以用它登录了。',
+  yourData: '你的数据',
 };
 
 export const settingsErrors = {};

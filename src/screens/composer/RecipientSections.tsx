@@ -27,6 +27,13 @@ export function RecipientSections(props: RecipientSectionProps) {
         isSelected={selected?.kind === 'open'}
         onPress={() => onSelect({ kind: 'open', id: null, name: '' })}
       />
+      <ChoiceRow
+        icon="link-outline"
+        title={t('drafts.recipients.link')}
+        subtitle={t('sharing.link.recipientHint')}
+        isSelected={selected?.kind === 'link'}
+        onPress={() => onSelect({ kind: 'link', id: null, name: '' })}
+      />
     </>
   );
 }

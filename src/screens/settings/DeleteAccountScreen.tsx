@@ -61,10 +61,22 @@ function DeletionForm({ preview }: { preview: DeletionPreview }) {
         <DeletionEffects preview={preview} />
         {(postCount > 0 || balanceCents > 0) && <SectionHeading title={t('deletion.choices')} />}
         {postCount > 0 && (
-          <ChoiceRow role="checkbox" title={t('deletion.deletePosts', { count: postCount })} subtitle={t('deletion.deletePostsHint')} isSelected={shouldDeletePosts} onPress={() => setShouldDeletePosts(!shouldDeletePosts)} />
+          <ChoiceRow
+            role="checkbox"
+            title={t('deletion.deletePosts', { count: postCount })}
+            subtitle={t('deletion.deletePostsHint')}
+            isSelected={shouldDeletePosts}
+            onPress={() => setShouldDeletePosts(!shouldDeletePosts)}
+          />
         )}
         {balanceCents > 0 && (
-          <ChoiceRow role="checkbox" title={t('deletion.forfeit', { amount: formatMoney(balanceCents) })} subtitle={t('deletion.forfeitHint')} isSelected={isBalanceSettled} onPress={() => setForfeitedCents(isBalanceSettled ? 0 : balanceCents)} />
+          <ChoiceRow
+            role="checkbox"
+            title={t('deletion.forfeit', { amount: formatMoney(balanceCents) })}
+            subtitle={t('deletion.forfeitHint')}
+            isSelected={isBalanceSettled}
+            onPress={() => setForfeitedCents(isBalanceSettled ? 0 : balanceCents)}
+          />
         )}
       </ScrollBody>
       <BottomBar>

@@ -15,15 +15,37 @@ export function DeletionPreparations({ preview }: { preview: DeletionPreview }) 
   return (
     <>
       {preview.blockers.map((blocker) => (
-        <Banner key={blocker} tone="warning" icon="hourglass-outline" message={t(`deletion.blockers.${blocker}`)} style={styles.blocker} />
+        <Banner
+          key={blocker}
+          tone="warning"
+          icon="hourglass-outline"
+          message={t(`deletion.blockers.${blocker}`)}
+          style={styles.blocker}
+        />
       ))}
       <SectionHeading title={t('deletion.beforeYouGo')} />
-      <ListRow icon="download-outline" title={t('sharing.export.title')} subtitle={t('deletion.exportHint')} onPress={() => router.push('/settings/export')} />
+      <ListRow
+        icon="download-outline"
+        title={t('sharing.export.title')}
+        subtitle={t('deletion.exportHint')}
+        onPress={() => router.push('/settings/export')}
+      />
       {preview.unactivatedAccounts.map(({ id, name }) => (
-        <ListRow key={id} icon="heart-circle-outline" title={t('deletion.handOver', { name })} subtitle={t('deletion.handOverHint')} onPress={() => router.push(`/intimate-accounts/${id}`)} />
+        <ListRow
+          key={id}
+          icon="heart-circle-outline"
+          title={t('deletion.handOver', { name })}
+          subtitle={t('deletion.handOverHint')}
+          onPress={() => router.push(`/intimate-accounts/${id}`)}
+        />
       ))}
       {preview.balanceCents > 0 && (
-        <ListRow icon="wallet-outline" title={t('deletion.withdraw', { amount: formatMoney(preview.balanceCents) })} subtitle={t('deletion.withdrawHint')} onPress={() => router.push('/wallet/withdraw')} />
+        <ListRow
+          icon="wallet-outline"
+          title={t('deletion.withdraw', { amount: formatMoney(preview.balanceCents) })}
+          subtitle={t('deletion.withdrawHint')}
+          onPress={() => router.push('/wallet/withdraw')}
+        />
       )}
     </>
   );

@@ -39,7 +39,12 @@ export function ExportScreen() {
               <Envelope width={190} />
             </View>
             {CONTENTS.map(({ key, icon }) => (
-              <ListRow key={key} icon={icon} title={t(`sharing.export.contents.${key}.title`)} subtitle={t(`sharing.export.contents.${key}.hint`)} />
+              <ListRow
+                key={key}
+                icon={icon}
+                title={t(`sharing.export.contents.${key}.title`)}
+                subtitle={t(`sharing.export.contents.${key}.hint`)}
+              />
             ))}
           </ScrollBody>
           <BottomBar>
@@ -78,9 +83,18 @@ function ExportControls({ summary }: { summary: ExportSummary | null }) {
     return (
       <>
         <Text variant="caption" color="onSurfaceVariant" align="center">
-          {t('sharing.export.ready', { megabytes, createdAt: formatDate(summary.createdAt, 'dayAndTime'), expiresAt: formatDate(summary.expiresAt, 'day') })}
+          {t('sharing.export.ready', {
+            megabytes,
+            createdAt: formatDate(summary.createdAt, 'dayAndTime'),
+            expiresAt: formatDate(summary.expiresAt, 'day'),
+          })}
         </Text>
-        <Button icon="download-outline" label={t('sharing.export.download')} isLoading={downloadExport.isPending} onPress={() => downloadExport.mutate()} />
+        <Button
+          icon="download-outline"
+          label={t('sharing.export.download')}
+          isLoading={downloadExport.isPending}
+          onPress={() => downloadExport.mutate()}
+        />
         <Button variant="text" isCompact label={t('sharing.export.restart')} {...startProps} />
       </>
     );

@@ -70,6 +70,19 @@ export function SettingsScreen() {
           onPress={() => router.push('/settings/notifications')}
         />
 
+        <SectionHeading title={t('settings.yourData')} />
+        <ListRow
+          icon="download-outline"
+          title={t('sharing.export.title')}
+          onPress={() => router.push('/settings/export')}
+        />
+        <ListRow
+          icon="trash-outline"
+          color="error"
+          title={t('deletion.title')}
+          onPress={() => router.push('/settings/delete-account')}
+        />
+
         <SectionHeading title={t('settings.about')} />
         <ListRow
           icon="document-text-outline"

@@ -100,7 +100,9 @@ async def erase_letters(session: AsyncSession, user_id: UUID) -> None:
         exists().where(IntimateEntry.letter_id == Letter.id),
         exists().where(GalleryPost.letter_id == Letter.id),
     )
-    await session.execute(delete(LetterLink).where(LetterLink.letter_id.in_(select(Letter.id).where(is_sent | is_addressed))))
+    await session.execute(
+        delete(LetterLink).where(LetterLink.letter_id.in_(select(Letter.id).where(is_sent | is_addressed)))
+    )
     await session.execute(delete(Letter).where(is_undelivered_letter_of(user_id)))
     await session.execute(delete(Letter).where(is_sent | is_addressed, Letter.state.in_(DELIVERED_STATES), ~is_kept))
     # recipient_name copies the user's nickname, or the name on a postal address that the user entered.

@@ -22,11 +22,17 @@ async def list_blockers(session: AsyncSession, user_id: UUID) -> list[DeletionBl
     is_unpaid_reward = RedEnvelope.is_reward & (Order.state == OrderState.PENDING)
     conditions = {
         DeletionBlocker.ENVELOPE: exists().where(
-            is_own_order, RedEnvelope.id == Order.id, or_(RedEnvelope.state == RedEnvelopeState.ACTIVE, is_unpaid_reward)
+            is_own_order,
+            RedEnvelope.id == Order.id,
+            or_(RedEnvelope.state == RedEnvelopeState.ACTIVE, is_unpaid_reward),
         ),
-        DeletionBlocker.PAYOUT: exists().where(Withdrawal.user_id == user_id, Withdrawal.state == WithdrawalState.PENDING),
+        DeletionBlocker.PAYOUT: exists().where(
+            Withdrawal.user_id == user_id, Withdrawal.state == WithdrawalState.PENDING
+        ),
         # A card refund that fails goes to the wallet.
-        DeletionBlocker.REFUND: exists().where(is_own_order, Order.state == OrderState.REFUNDED, Order.refund_destination.is_(None)),
+        DeletionBlocker.REFUND: exists().where(
+            is_own_order, Order.state == OrderState.REFUNDED, Order.refund_destination.is_(None)
+        ),
         DeletionBlocker.SHIPMENT: exists().where(
             is_own_order,
             Order.kind != OrderKind.ENVELOPE,

@@ -14,5 +14,7 @@ async def get_deletion_preview(user: CurrentUser, session: DatabaseSession) -> D
 
 
 @router.post("")
-async def delete_own_account(body: DeletionInput, user: CurrentUser, session: DatabaseSession, now: Now) -> DeletionResult:
+async def delete_own_account(
+    body: DeletionInput, user: CurrentUser, session: DatabaseSession, now: Now
+) -> DeletionResult:
     return DeletionResult(is_deleted=await service.delete_account(session, user, body, now))

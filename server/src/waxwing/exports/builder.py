@@ -81,7 +81,9 @@ class ExportBuilder:
                 media_keys = [entry.media_key for entry in collection.entries if entry.media_key]
                 media_paths = await self.archive.include_media(session, media_keys)
                 stem = f"collections/{collection.file_stem}"
-                page = self.renderer.render_page("archived_collection.html", "../", collection=collection, media_paths=media_paths)
+                page = self.renderer.render_page(
+                    "archived_collection.html", "../", collection=collection, media_paths=media_paths
+                )
                 await self.archive.write_file(f"{stem}.html", page)
                 await self.archive.write_json(f"{stem}.json", collection)
                 titles[f"{stem}.html"] = collection.title

@@ -56,7 +56,10 @@ async def write_letters(
     rows = []
     for letter in letters:
         section = get_section(letter, user_id)
-        sender_name, recipient_name = names[letter.sender_id], names.get(letter.recipient_user_id, letter.recipient_name)
+        sender_name, recipient_name = (
+            names[letter.sender_id],
+            names.get(letter.recipient_user_id, letter.recipient_name),
+        )
         if section == "received" or not recipient_name:
             heading = renderer.translate("from_sender", name=sender_name)
         else:

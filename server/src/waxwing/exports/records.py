@@ -19,12 +19,24 @@ from waxwing.wallet.models import LedgerEntry
 def select_records(user_id: UUID) -> dict[str, Select[*tuple[Any, ...]]]:
     """Columns are listed by name, so that a column added later is not exported by accident."""
     return {
-        "profile": select(User.nickname, User.public_id, User.phone, User.email, User.avatar_media_key, User.created_at).where(User.id == user_id),
-        "friends": select(User.nickname, Friendship.created_at).join(Friendship, Friendship.friend_id == User.id).where(Friendship.user_id == user_id),
-        "days": select(ImportantDay.title, ImportantDay.date, ImportantDay.is_lunar, ImportantDay.repeat, ImportantDay.lead_days).where(ImportantDay.user_id == user_id),
-        "posts": select(GalleryPost.letter_id, GalleryPost.title, GalleryPost.note, GalleryPost.published_at).where(GalleryPost.author_id == user_id),
-        "orders": select(Order.kind, Order.state, Order.amount_cents, Order.letter_id, Order.address, Order.created_at).where(Order.user_id == user_id),
-        "wallet": select(LedgerEntry.kind, LedgerEntry.amount_cents, LedgerEntry.created_at).where(LedgerEntry.wallet_user_id == user_id),
+        "profile": select(
+            User.nickname, User.public_id, User.phone, User.email, User.avatar_media_key, User.created_at
+        ).where(User.id == user_id),
+        "friends": select(User.nickname, Friendship.created_at)
+        .join(Friendship, Friendship.friend_id == User.id)
+        .where(Friendship.user_id == user_id),
+        "days": select(
+            ImportantDay.title, ImportantDay.date, ImportantDay.is_lunar, ImportantDay.repeat, ImportantDay.lead_days
+        ).where(ImportantDay.user_id == user_id),
+        "posts": select(GalleryPost.letter_id, GalleryPost.title, GalleryPost.note, GalleryPost.published_at).where(
+            GalleryPost.author_id == user_id
+        ),
+        "orders": select(
+            Order.kind, Order.state, Order.amount_cents, Order.letter_id, Order.address, Order.created_at
+        ).where(Order.user_id == user_id),
+        "wallet": select(LedgerEntry.kind, LedgerEntry.amount_cents, LedgerEntry.created_at).where(
+            LedgerEntry.wallet_user_id == user_id
+        ),
         "steps": select(StepDay.local_date, StepDay.step_count).where(StepDay.user_id == user_id),
     }
 

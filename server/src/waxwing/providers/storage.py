@@ -6,6 +6,8 @@ from pathlib import Path
 from typing import Literal, Protocol
 
 import boto3
+from boto3.exceptions import Boto3Error
+from boto3.s3.transfer import TransferConfig
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 from pydantic import SecretStr
@@ -16,6 +18,7 @@ from waxwing.providers.errors import ProviderError
 CHUNK_BYTES = 256 * 1024
 CONNECT_TIMEOUT_SECONDS = 5
 READ_TIMEOUT_SECONDS = 30
+TRANSFER_CONFIG = TransferConfig(multipart_threshold=100 * 1024 * 1024, use_threads=False)
 
 
 class MediaStorage(Protocol):
@@ -45,7 +48,7 @@ class S3Settings(BaseSettings):
 def translate_errors(operation: str) -> Iterator[None]:
     try:
         yield
-    except (BotoCoreError, ClientError) as error:
+    except (Boto3Error, BotoCoreError, ClientError) as error:
         raise ProviderError(f"S3 operation={operation} failed with {type(error).__name__}") from error
 
 
@@ -71,12 +74,16 @@ class S3MediaStorage:
         )
 
     async def put_object(self, name: str, path: Path, content_type: str) -> None:
-        def send_file() -> None:
-            with path.open("rb") as file:
-                self.client.put_object(Bucket=self.bucket, Key=name, Body=file, ContentType=content_type)
-
+        # upload_file streams from disk and switches to multipart, which an export over 5 GB needs.
         with translate_errors("PutObject"):
-            await asyncio.to_thread(send_file)
+            await asyncio.to_thread(
+                self.client.upload_file,
+                str(path),
+                self.bucket,
+                name,
+                {"ContentType": content_type},
+                Config=TRANSFER_CONFIG,
+            )
 
     async def stream_object(self, name: str) -> AsyncIterator[bytes]:
         with translate_errors("GetObject"):
