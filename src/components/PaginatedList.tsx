@@ -20,7 +20,7 @@ export interface PaginatedQuery<Item> extends QueryStatus {
   fetchNextPage(): Promise<unknown>;
 }
 
-interface PaginatedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
+interface PaginatedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData' | 'numColumns'> {
   query: PaginatedQuery<Item>;
   renderItem(item: Item, index: number): ReactElement;
   emptyState: ReactElement;

@@ -1,15 +1,19 @@
 import asyncio
+import re
 from dataclasses import replace
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
 from tests.support.goods import collect_shipments, create_gift, create_gift_item, extract_page_texts, send_with_order
 from tests.support.letters import create_draft, send_draft
+from tests.support.media import generate_audio, upload_elements
 from tests.support.money import ADDRESS, create_order, create_paid_order, get_order, send_envelope, send_event
 from waxwing.core.limits import MAX_PRINT_PAGES
 from waxwing.fulfillment.shipments import SUBMIT_SHIPMENT_HANDLER
 from waxwing.jobs.runner import run_due_jobs
+from waxwing.letter_links.models import LetterLink
 
 
 @pytest.fixture
@@ -31,6 +35,24 @@ async def test_print_is_submitted_with_the_pdf_of_its_letter(environment, lena, 
     [shipment] = await collect_shipments(environment)
 
     assert "The plum tree flowered" in extract_page_texts(shipment.pdf_content)[0]
+
+
+async def test_print_with_a_voice_note_links_to_the_letter_page(environment, anonymous, lena, mei):
+    await send_with_order(environment, lena, to=mei, elements=await upload_elements(lena, generate_audio()))
+
+    [shipment] = await collect_shipments(environment)
+
+    [link_url] = re.findall(rb"/URI \((.+?)\)", shipment.pdf_content)
+    assert "Lena" in (await anonymous.get(link_url.decode())).raise_for_status().text
+
+
+async def test_print_without_recordings_creates_no_link(environment, begin_transaction, lena, mei):
+    await send_with_order(environment, lena, to=mei)
+
+    await collect_shipments(environment)
+
+    async with begin_transaction() as session:
+        assert await session.scalar(select(LetterLink)) is None
 
 
 async def test_paid_gift_on_a_draft_is_not_submitted(environment, lena, mei, gift):

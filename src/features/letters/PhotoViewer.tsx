@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Portal, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { TopBar } from '@/components/layout/TopBar';
 import { Text } from '@/components/Text';
 import { MediaImage } from '@/features/media/MediaImage';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { darkTheme, spacing } from '@/theme';
 
 import { ZoomableView } from './ZoomableView';
@@ -28,13 +29,7 @@ export function PhotoViewer({ photos, initialPhotoId, onClose }: PhotoViewerProp
   const photo = photos[index];
   const hasSeveralPhotos = photos.length > 1;
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   const moveIndex = (step: number) => setIndex((index + step + photos.length) % photos.length);
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { BottomSheet } from '@/components/layout/BottomSheet';
+import { openPrintPreview } from '@/features/goods/routes';
 import { useFormatMoney } from '@/features/wallet/useFormatMoney';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -49,6 +50,11 @@ export function OrderItemSheet({ order, onClose }: { order: OrderDetail; onClose
     router.push(getPaymentPath(order.id));
   };
 
+  const openPreview = () => {
+    onClose();
+    if (order.letterId) openPrintPreview(order.letterId);
+  };
+
   return (
     <BottomSheet
       title={t(`money.kinds.${order.kind}`)}
@@ -59,6 +65,9 @@ export function OrderItemSheet({ order, onClose }: { order: OrderDetail; onClose
             <Button label={t('money.item.finishPayment')} isDisabled={!isOnline} onPress={openPayment} />
           )}
           {isPaymentNeeded(order) && <PayAgainButton order={order} onCreated={onClose} />}
+          {order.kind === 'physical' && isPaid && (
+            <Button label={t('goods.print.preview')} variant="tonal" onPress={openPreview} />
+          )}
           <Button
             label={t('money.item.remove')}
             variant="destructiveText"

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import type { OrderDetail } from '@/api/generated/types.gen';
 import type { IconName } from '@/components/Icon';
+import { getGiftName } from '@/features/goods/giftText';
 
 export type PaymentStatus = 'pending' | 'paid' | 'declined' | 'timedOut' | 'cancelled' | 'paidLate' | 'refunded';
 
@@ -23,6 +24,6 @@ export function isPaymentNeeded(order: OrderDetail): boolean {
 }
 
 export function getOrderTitle({ kind, gift }: OrderDetail, language: string): string {
-  if (gift) return language === 'zh' ? gift.nameZh : gift.nameEn;
+  if (gift) return getGiftName(gift, language);
   return t(`money.kinds.${kind}`);
 }

@@ -31,7 +31,7 @@ export function ScheduleSheet({ draftId, onClose }: { draftId: string; onClose()
   const { DatePicker } = useDeviceAdapters();
   const now = useNow(VALIDATION_INTERVAL_MS);
   const { data: profile } = useProfile();
-  const { presets, maxYears, fieldLabel } = useScheduleOptions(draftId);
+  const { presets, maxYears, fieldLabel, hint } = useScheduleOptions(draftId);
   const storedSendAt = useDraftField(draftId, 'sendAt');
   const [sendAt, setSendAt] = useState(() => (storedSendAt ? new Date(storedSendAt) : getMorning(addDays(now, 1))));
   const error = getScheduleError(sendAt, now, maxYears);
@@ -84,7 +84,7 @@ export function ScheduleSheet({ draftId, onClose }: { draftId: string; onClose()
         minimumDate={startOfMinute(now)}
         maximumDate={startOfMinute(addYears(now, maxYears))}
       />
-      <FieldMessage hint={t('composer.schedule.hint')} error={error} />
+      <FieldMessage hint={hint} error={error} />
       {needsSecondContact && (
         <Banner
           icon="key-outline"

@@ -16,6 +16,7 @@ function describeResult({ content: { recipient }, result }: SendAttempt): string
   if (result?.state === 'scheduled') {
     return translate('composer.sending.scheduled', { time: formatDate(result.sendAt, 'dateAndTime') });
   }
+  if (recipient?.kind === 'address') return translate('goods.print.sent');
   if (recipient?.kind === 'open') return translate('gallery.openLetterSent');
   if (recipient?.kind === 'friend') return translate('composer.sending.sentTo', { name: recipient.name });
   return translate(recipient?.kind === 'self' ? 'composer.sending.sentToSelf' : 'composer.sending.sent');

@@ -1,4 +1,7 @@
+import { useRequirePrintOrder } from '@/features/goods/useRequirePrintOrder';
+
 /** Returns the last step before a valid draft is sent. It resolves to false to stay in the editor. */
-export function useBeforeSend(_draftId: string): () => Promise<boolean> {
-  return () => Promise.resolve(true);
+export function useBeforeSend(draftId: string): () => Promise<boolean> {
+  const requirePrintOrder = useRequirePrintOrder(draftId);
+  return () => Promise.resolve(requirePrintOrder());
 }

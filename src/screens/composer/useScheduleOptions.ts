@@ -2,9 +2,10 @@ import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_SCHEDULE_YEARS } from '@/api/generated/limits';
+import { MAX_GOODS_SCHEDULE_YEARS, MAX_SCHEDULE_YEARS } from '@/api/generated/limits';
 import { getMorning } from '@/features/composer/schedule';
 import { useOccurrences } from '@/features/days/queries';
+import { useHasGoods } from '@/features/goods/useHasGoods';
 import { useNow } from '@/services/clock';
 
 const PRESET_YEARS = [1, 5, 10];
@@ -14,12 +15,14 @@ interface ScheduleOptions {
   presets: { label: string; date: Date }[];
   maxYears: number;
   fieldLabel: string;
+  hint: string;
 }
 
-export function useScheduleOptions(_draftId: string): ScheduleOptions {
+export function useScheduleOptions(draftId: string): ScheduleOptions {
   const { t } = useTranslation();
   const now = useNow();
   const nextDay = useOccurrences(now).find(({ date }) => getMorning(date) > now);
+  const hasGoods = useHasGoods(draftId);
 
   // Before 8:00, the morning of the anniversary would be just over a limit of the same number of years.
   const getAnniversary = (years: number) => addYears(getMorning(now) > now ? now : getMorning(now), years);
@@ -33,7 +36,8 @@ export function useScheduleOptions(_draftId: string): ScheduleOptions {
         date: getAnniversary(count),
       })),
     ],
-    maxYears: MAX_SCHEDULE_YEARS,
-    fieldLabel: t('composer.schedule.arrivesOn'),
+    maxYears: hasGoods ? MAX_GOODS_SCHEDULE_YEARS : MAX_SCHEDULE_YEARS,
+    fieldLabel: t(hasGoods ? 'composer.schedule.postedOn' : 'composer.schedule.arrivesOn'),
+    hint: t(hasGoods ? 'goods.scheduleHint' : 'composer.schedule.hint'),
   };
 }

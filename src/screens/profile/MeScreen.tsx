@@ -5,6 +5,7 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { DraftsRow } from '@/features/drafts/DraftsRow';
 import { FriendsRow } from '@/features/friends/FriendsRow';
 import { IntimateAccountsRow } from '@/features/intimateAccounts/IntimateAccountsRow';
+import { OrdersRow } from '@/features/orders/OrdersRow';
 import { useProfile } from '@/features/profile/queries';
 import { StepsRow } from '@/features/steps/StepsRow';
 import { WalletCard } from '@/features/wallet/WalletCard';
@@ -25,9 +26,10 @@ export function MeScreen() {
         <ProfileStatistics />
         <WalletCard opensWallet />
         <IntimateAccountsRow />
-        <StepsRow />
         <FriendsRow />
         <DraftsRow />
+        <OrdersRow />
+        <StepsRow />
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,7 @@
 """Hands gifts and printed letters to the fulfilment provider once their letter is delivered."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime, timedelta
 from typing import ClassVar
 from uuid import UUID
@@ -16,6 +17,7 @@ from waxwing.fulfillment.tracking import fail_shipment
 from waxwing.gifts.models import Gift
 from waxwing.jobs.runner import JobHandler
 from waxwing.jobs.service import JobPayload, enqueue_jobs
+from waxwing.letter_links.service import ensure_link_url
 from waxwing.orders.models import Order, OrderKind, OrderState
 from waxwing.orders.service import ORDERS_TOPIC, lock_order
 from waxwing.printing.service import create_pdf, load_printable_letter
@@ -74,7 +76,11 @@ async def submit_shipment(context: AppContext, job_id: UUID, payload: SubmitShip
 async def render_print(context: AppContext, order: Order, buyer: User) -> bytes:
     if order.letter_id is None:
         raise ShipmentRejectedError(f"order_id={order.id} has no letter")
-    pdf = await create_pdf(context, await load_printable_letter(context, order.letter_id, buyer))
+    letter = await load_printable_letter(context, order.letter_id, buyer)
+    if letter.has_recordings:
+        async with context.session_factory.begin() as session:
+            letter = replace(letter, link_url=await ensure_link_url(session, context.settings, order.letter_id))
+    pdf = await create_pdf(context, letter)
     if pdf.page_count > MAX_PRINT_PAGES:
         raise ShipmentRejectedError(f"order_id={order.id} has page_count={pdf.page_count} over limit={MAX_PRINT_PAGES}")
     return pdf.content

@@ -58,6 +58,10 @@ class PrintableLetter:
     # Printed as a QR code below the last recording, if there is one.
     link_url: str | None = None
 
+    @property
+    def has_recordings(self) -> bool:
+        return any(isinstance(element, RecordingElement) for element in self.body.elements)
+
 
 @dataclass(frozen=True)
 class RenderedPdf:

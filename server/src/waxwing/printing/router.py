@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
@@ -48,6 +49,7 @@ async def get_print_preview(
     if not await session.scalar(select(exists().where(Letter.id == letter_id, Letter.sender_id == user.id))):
         raise NotFoundError(f"letter_id={letter_id} is not a letter by the caller")
     await session.commit()
+    letter = await service.load_printable_letter(context, letter_id, user)
     # The letter's link is created only at fulfilment, so the previewed QR code holds the server's address.
-    letter = await service.load_printable_letter(context, letter_id, user, context.settings.public_url)
+    letter = replace(letter, link_url=context.settings.public_url)
     return await service.create_preview(context, letter, first_page_index=int(cursor or 0))

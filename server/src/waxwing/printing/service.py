@@ -15,7 +15,7 @@ from waxwing.letters.models import Letter, RecipientKind
 from waxwing.media.models import Media, MediaKind
 from waxwing.media.service import read_media
 from waxwing.printing.page_images import render_page_images
-from waxwing.printing.renderer import PrintableLetter, RecordingElement, RenderedPdf, render_letter
+from waxwing.printing.renderer import PrintableLetter, RenderedPdf, render_letter
 from waxwing.printing.schemas import PreviewPage, PrintPreview
 from waxwing.printing.typesetting import Typesetter
 from waxwing.users.models import User
@@ -27,9 +27,7 @@ MAX_REPORTED_CHARACTERS = 12
 RENDERING_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="printing")
 
 
-async def load_printable_letter(
-    context: AppContext, letter_id: UUID, requester: User, link_url: str | None = None
-) -> PrintableLetter:
+async def load_printable_letter(context: AppContext, letter_id: UUID, requester: User) -> PrintableLetter:
     """Load a letter that requester may read, with labels in their language and the date in their time zone."""
     async with context.session_factory() as session:
         letter = await session.get_one(Letter, letter_id)
@@ -50,7 +48,6 @@ async def load_printable_letter(
         recipient_name=recipient_name,
         postmark_date=posted_at.astimezone(ZoneInfo(requester.time_zone)).date(),
         language=requester.language,
-        link_url=link_url,
     )
 
 
@@ -86,5 +83,5 @@ def render_preview(letter: PrintableLetter, font_directory: Path, first_page_ind
         next_cursor=str(page_indexes.stop) if page_indexes.stop < pdf.page_count else None,
         page_count=pdf.page_count,
         unprintable_characters=Typesetter(font_directory).find_unprintable_characters(text)[:MAX_REPORTED_CHARACTERS],
-        has_recordings=any(isinstance(element, RecordingElement) for element in elements),
+        has_recordings=letter.has_recordings,
     )
