@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { GoodsChips } from '@/features/goods/GoodsChips';
 import { spacing } from '@/theme';
 
 import { ArrangeChip } from './ArrangeChip';
@@ -20,6 +21,7 @@ export function OptionChips({ draftId }: { draftId: string }) {
       <TriggerChip draftId={draftId} />
       <ScheduleChip draftId={draftId} />
       <RedEnvelopeChip draftId={draftId} />
+      <GoodsChips draftId={draftId} />
       <StationeryChip draftId={draftId} />
       <ArrangeChip draftId={draftId} />
     </ScrollView>

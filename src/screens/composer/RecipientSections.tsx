@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import type { RecipientSectionProps } from '@/features/composer/recipientSection';
+import { PostalRecipientRow } from '@/features/goods/PostalRecipientRow';
 import { AccountChoices } from '@/features/intimateAccounts/AccountChoices';
 
 import { FriendRecipients } from './FriendRecipients';
@@ -20,6 +21,7 @@ export function RecipientSections(props: RecipientSectionProps) {
       />
       <AccountChoices selectedId={selected?.id} onSelect={onSelect} />
       <FriendRecipients {...props} />
+      <PostalRecipientRow {...props} />
       <ChoiceRow
         icon="earth-outline"
         title={t('drafts.recipients.open')}

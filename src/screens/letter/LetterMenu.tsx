@@ -5,6 +5,7 @@ import type { LetterDetail } from '@/api/generated/types.gen';
 import type { SheetAction } from '@/components/layout/ActionSheet';
 import { MenuButton } from '@/components/layout/MenuButton';
 import { usePublicationActions } from '@/features/gallery/usePublicationActions';
+import { useSavePdfAction } from '@/features/goods/useSavePdfAction';
 import { LetterLinkSheet } from '@/features/letterLinks/LetterLinkSheet';
 import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 
@@ -16,6 +17,7 @@ export function LetterMenu({ letter, onReplay }: { letter: LetterDetail; onRepla
   const publicationActions = usePublicationActions(letter);
   const { createReportAction, reportSheet } = useSafetyActions();
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  const savePdfAction = useSavePdfAction(letter);
   const deleteAction = useDeleteAction(letter);
   const canReplay = !letter.isUnread && (letter.trigger !== 'none' || letter.elementKinds.includes('handwriting'));
 
@@ -25,6 +27,7 @@ export function LetterMenu({ letter, onReplay }: { letter: LetterDetail; onRepla
     icon: 'link-outline',
     onPress: () => setIsLinkSheetOpen(true),
   });
+  actions.push(savePdfAction);
   if (canReplay) actions.push({ label: t('letter.replay'), icon: 'mail-open-outline', onPress: onReplay });
   actions.push(...publicationActions);
   if (!letter.isSent) actions.push(createReportAction({ targetType: 'letter', targetId: letter.id }));
