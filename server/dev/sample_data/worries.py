@@ -1,10 +1,32 @@
 from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.environment import DevEnvironment
 from dev.sample_data.people import SamplePeople
+from waxwing.orders.models import Order
+from waxwing.payments.outcomes import record_payment
+from waxwing.worries.models import Worry
+from waxwing.worries.rewards import create_reward_order
+from waxwing.worries.schemas import RewardItem
 from waxwing.worries.service import create_answer, create_worry
 
 ANSWER_INTERVAL = timedelta(minutes=25)
+
+
+async def seed_reward(environment: DevEnvironment, session: AsyncSession, worry: Worry, answer_id: UUID) -> None:
+    now, order_id = environment.clock.now(), uuid4()
+    item = RewardItem(
+        kind="reward",
+        worry_id=worry.id,
+        answer_id=answer_id,
+        amount_cents=888,
+        share_count=1,
+        greeting="She knew the photo",
+    )
+    await create_reward_order(session, environment.context.settings, worry.author_id, order_id, item, now)
+    await record_payment(session, await session.get_one(Order, order_id), None, now)
 
 
 async def seed_worries(environment: DevEnvironment, people: SamplePeople) -> None:
@@ -50,3 +72,5 @@ async def seed_worries(environment: DevEnvironment, people: SamplePeople) -> Non
                 answered_at = worry.created_at + number * ANSWER_INTERVAL
                 answer = await create_answer(session, worry, answerer.id, answer_text, answered_at)
                 answer.is_thanked = number == 1
+                if answerer is people.lena and author is not people.lena:
+                    await seed_reward(environment, session, worry, answer.id)

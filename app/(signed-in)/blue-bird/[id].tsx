@@ -1,0 +1,1 @@
+export { WorryScreen as default } from '@/screens/worries/WorryScreen';

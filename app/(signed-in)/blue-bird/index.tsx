@@ -1,0 +1,1 @@
+export { BlueBirdScreen as default } from '@/screens/worries/BlueBirdScreen';

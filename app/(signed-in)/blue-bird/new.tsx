@@ -1,0 +1,1 @@
+export { NewWorryScreen as default } from '@/screens/worries/NewWorryScreen';

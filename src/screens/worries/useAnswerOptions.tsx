@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AnswerView } from '@/api/generated/types.gen';
+import { useConfirm } from '@/components/feedback/ConfirmProvider';
+import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
+import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { useDeleteAnswer } from '@/features/worries/queries';
+
+/** Returns a function that opens an answer's menu, and the sheets to render. */
+export function useAnswerOptions(worryId: string) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const deleteAnswer = useDeleteAnswer();
+  const [answer, setAnswer] = useState<AnswerView | null>(null);
+  const [reportedId, setReportedId] = useState<string | null>(null);
+
+  const confirmDelete = async (answerId: string) => {
+    const isConfirmed = await confirm({
+      title: t('worries.deleteAnswerTitle'),
+      message: t('worries.deleteAnswerMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteAnswer.mutate({ path: { worry_id: worryId, answer_id: answerId } });
+  };
+  const getAction = ({ id, isMine }: AnswerView): SheetAction =>
+    isMine
+      ? { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: () => confirmDelete(id) }
+      : { label: t('worries.report'), icon: 'flag-outline', onPress: () => setReportedId(id) };
+
+  const optionSheets = (
+    <>
+      {answer && (
+        <ActionSheet title={t('worries.answer')} actions={[getAction(answer)]} onClose={() => setAnswer(null)} />
+      )}
+      {reportedId && <ReportSheet targetType="answer" targetId={reportedId} onClose={() => setReportedId(null)} />}
+    </>
+  );
+  return { showOptions: setAnswer, optionSheets };
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { WorryView } from '@/api/generated/types.gen';
+import { useConfirm } from '@/components/feedback/ConfirmProvider';
+import { useToast } from '@/components/feedback/ToastProvider';
+import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
+import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { useDeleteWorry, useHideWorry, useUpdateWorryResolution } from '@/features/worries/queries';
+
+/** Returns a function that opens a worry's menu, and the sheets to render. `onRemoved` follows Hide and Delete. */
+export function useWorryOptions(onRemoved?: () => void) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const hideWorry = useHideWorry();
+  const deleteWorry = useDeleteWorry();
+  const updateResolution = useUpdateWorryResolution();
+  const [worry, setWorry] = useState<WorryView | null>(null);
+  const [reportedId, setReportedId] = useState<string | null>(null);
+
+  const confirmDelete = async (worryId: string) => {
+    const isConfirmed = await confirm({
+      title: t('worries.deleteTitle'),
+      message: t('worries.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteWorry.mutate({ path: { worry_id: worryId } }, { onSuccess: onRemoved });
+  };
+  const handleHidden = () => {
+    showToast(t('worries.hidden'));
+    onRemoved?.();
+  };
+
+  const listAuthorActions = ({ id, isResolved }: WorryView): SheetAction[] => [
+    {
+      label: isResolved ? t('worries.reopen') : t('worries.resolve'),
+      description: isResolved ? undefined : t('worries.resolveHint'),
+      icon: isResolved ? 'refresh-outline' : 'checkmark-circle-outline',
+      onPress: () => updateResolution.mutate({ path: { worry_id: id }, body: { isResolved: !isResolved } }),
+    },
+    { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: () => confirmDelete(id) },
+  ];
+  const listReaderActions = ({ id }: WorryView): SheetAction[] => [
+    {
+      label: t('worries.hide'),
+      description: t('worries.hideHint'),
+      icon: 'eye-off-outline',
+      onPress: () => hideWorry.mutate({ path: { worry_id: id } }, { onSuccess: handleHidden }),
+    },
+    { label: t('worries.report'), icon: 'flag-outline', onPress: () => setReportedId(id) },
+  ];
+
+  const optionSheets = (
+    <>
+      {worry && (
+        <ActionSheet
+          title={worry.isMine ? t('worries.yours') : t('worries.worry')}
+          actions={worry.isMine ? listAuthorActions(worry) : listReaderActions(worry)}
+          onClose={() => setWorry(null)}
+        />
+      )}
+      {reportedId && <ReportSheet targetType="worry" targetId={reportedId} onClose={() => setReportedId(null)} />}
+    </>
+  );
+  return { showOptions: setWorry, optionSheets };
+}
