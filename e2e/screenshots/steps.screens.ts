@@ -34,11 +34,6 @@ test('Message rooms', async ({ openApp }) => {
   await captureScreen(page, 'rooms/rooms');
   await getButton(page, /^Sunday walkers/).click();
   await captureScreen(page, 'rooms/chat');
-  await page.getByRole('textbox', { name: 'Message' }).fill('Save me a slice.');
-  await page.route('**/messages/*', (route) => route.abort());
-  await getButton(page, 'Send').click();
-  await getButton(page, 'Retry').waitFor();
-  await captureScreen(page, 'rooms/not-sent');
   await getButton(page, /^Overslept/).click();
   await captureScreen(page, 'rooms/message-options');
   await getButton(page, 'Close').click();
@@ -46,6 +41,13 @@ test('Message rooms', async ({ openApp }) => {
   await captureScreen(page, 'rooms/details');
   await getButton(page, 'Add friends').click();
   await captureScreen(page, 'rooms/add-friends');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Save me a slice.');
+  await page.route('**/messages/*', (route) => route.abort());
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'rooms/not-sent');
 
   const [room] = (await callApi(lena, 'GET', '/rooms')).items;
   const smallPage = await openApp(lena, `/rooms/${room.id}`, { ...DARK, ...CHINESE, ...SMALL_PHONE });

@@ -4,7 +4,9 @@ import { createUser, getSampleLogin } from '../support/server';
 
 test('Blue bird', async ({ openApp }) => {
   const lena = await getSampleLogin('Lena');
-  const page = await openApp(lena, '/blue-bird');
+  const page = await openApp(lena, '/explore');
+  await captureScreen(page, 'worries/explore-card');
+  await getButton(page, /^Blue bird/).click();
   await captureScreen(page, 'worries/feed');
   await getButton(page, 'Worry options').first().click();
   await captureScreen(page, 'worries/options');

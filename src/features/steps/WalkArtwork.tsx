@@ -1,12 +1,12 @@
 import { useId } from 'react';
 import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path, Rect } from 'react-native-svg';
 
-const FOOTPRINTS = [
-  { x: 51, y: 108, size: 4.2 },
-  { x: 65, y: 101, size: 3.7 },
-  { x: 60, y: 91, size: 3 },
-  { x: 71, y: 86, size: 2.5 },
-  { x: 66, y: 79, size: 1.9 },
+const SHOE_PRINT = 'M-2.4 1C-4-3-3-8 0-8S4-3 2.4 1ZM-2.3 2.6H2.3V4.6C2.3 7.6-2.3 7.6-2.3 4.6Z';
+const PRINT_TRANSFORMS = [
+  'translate(52 108) rotate(16)',
+  'translate(66 101) rotate(20) scale(0.9)',
+  'translate(63 88) rotate(6) scale(0.65)',
+  'translate(69 80) scale(0.45)',
 ];
 
 /** Footprints on a path over two hills. */
@@ -27,8 +27,8 @@ export function WalkArtwork({ size = 120 }: { size?: number }) {
         <Path d="M30 120C42 100 62 86 60 68H67C84 82 80 102 80 120Z" fill="#F1EADC" />
         <Rect x={25} y={58} width={3} height={20} fill="#5A3E22" />
         <Ellipse cx={26.5} cy={50} rx={10} ry={15} fill="#2F5438" />
-        {FOOTPRINTS.map(({ x, y, size: radius }) => (
-          <Ellipse key={y} cx={x} cy={y} rx={radius * 0.6} ry={radius} fill="#AE342B" />
+        {PRINT_TRANSFORMS.map((transform) => (
+          <Path key={transform} d={SHOE_PRINT} transform={transform} fill="#8A5A2B" />
         ))}
       </G>
     </Svg>

@@ -37,7 +37,6 @@ export const rooms = {
   sending: 'Sending…',
   notSent: 'Not sent',
   messageOptions: 'Shows options for this message',
-  report: 'Report',
 } as const;
 
 export const roomsErrors = {

@@ -36,7 +36,6 @@ export const worries = {
   hide: 'Hide',
   hideHint: 'You won’t see this worry again.',
   hidden: 'Worry hidden',
-  report: 'Report',
   resolve: 'Mark as resolved',
   resolveHint: 'It stays readable, and takes no more answers.',
   reopen: 'Reopen',

@@ -35,7 +35,6 @@ export const rooms = {
   sending: '发送中…',
   notSent: '未发送',
   messageOptions: '显示这条消息的选项',
-  report: '举报',
 };
 
 export const roomsErrors = {

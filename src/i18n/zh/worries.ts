@@ -30,7 +30,6 @@ export const worries = {
   hide: '隐藏',
   hideHint: '你不会再看到这个烦恼。',
   hidden: '已隐藏',
-  report: '举报',
   resolve: '标记为已解决',
   resolveHint: '内容仍可阅读，但不再接收回答。',
   reopen: '重新开放',

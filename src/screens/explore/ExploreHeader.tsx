@@ -4,15 +4,19 @@ import { IconButton } from '@/components/IconButton';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { openAuthor } from '@/features/gallery/navigation';
 import { useUserId } from '@/features/session/useUserId';
+import { BlueBirdCard } from '@/features/worries/BlueBirdCard';
 
 export function ExploreHeader() {
   const { t } = useTranslation();
   const userId = useUserId();
   return (
-    <PageTitle
-      title={t('gallery.title')}
-      subtitle={t('gallery.subtitle')}
-      actions={<IconButton icon="albums-outline" label={t('gallery.myPosts')} onPress={() => openAuthor(userId)} />}
-    />
+    <>
+      <PageTitle
+        title={t('gallery.title')}
+        subtitle={t('gallery.subtitle')}
+        actions={<IconButton icon="albums-outline" label={t('gallery.myPosts')} onPress={() => openAuthor(userId)} />}
+      />
+      <BlueBirdCard />
+    </>
   );
 }

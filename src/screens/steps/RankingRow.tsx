@@ -25,7 +25,7 @@ export function RankingRow({ entry: { user, stepCount }, rank }: { entry: StepRa
       <Text variant="input" numberOfLines={1} style={[styles.name, isOwn && styles.ownText]}>
         {name}
       </Text>
-      {rank === 1 && stepCount > 0 && <Icon name="ribbon-outline" size={20} color="tertiary" />}
+      {rank === 1 && stepCount > 0 && <Icon name="ribbon-outline" size={20} color="gold" />}
       <StepCountText stepCount={stepCount} isOwn={isOwn} />
     </View>
   );

@@ -48,10 +48,10 @@ function ChartLabel({ text }: { text: string }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, dark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, marginTop: spacing.gutter },
   column: { flex: 1, gap: 6 },
   bar: { borderRadius: 8, backgroundColor: colors.primary },
-  pastBar: { opacity: dark ? 0.32 : 0.22 },
+  pastBar: { backgroundColor: colors.primaryMuted },
   label: { marginHorizontal: -6, fontSize: 12 },
 }));

@@ -13,6 +13,7 @@ import { TopBar } from '@/components/layout/TopBar';
 import { PaginatedList } from '@/components/PaginatedList';
 import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
+import { PerchedBird } from '@/features/worries/PerchedBird';
 import { useWorries } from '@/features/worries/queries';
 import { useNow } from '@/services/clock';
 import { createThemedStyles, spacing } from '@/theme';
@@ -59,7 +60,7 @@ export function BlueBirdScreen() {
           renderItem={(worry) => <WorryRow worry={worry} now={now} onShowOptions={() => showOptions(worry)} />}
           emptyState={
             <EmptyState
-              picture="leaf-outline"
+              picture={<PerchedBird />}
               title={t(`worries.emptyTitle.${feed}`)}
               message={t(`worries.emptyMessage.${feed}`)}
             />

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { PaginatedList } from '@/components/PaginatedList';
 import { useServerConfig } from '@/features/profile/queries';
 import { RedEnvelopeSheet } from '@/features/redEnvelopes/RedEnvelopeSheet';
+import { PerchedBird } from '@/features/worries/PerchedBird';
 import { useAnswers, useWorryRewards } from '@/features/worries/queries';
 import { useNow } from '@/services/clock';
 
@@ -51,7 +52,7 @@ export function WorryThread({ worry, onRefresh }: { worry: WorryDetail; onRefres
         )}
         emptyState={
           <EmptyState
-            picture="chatbubble-ellipses-outline"
+            picture={<PerchedBird />}
             title={t('worries.noAnswers')}
             message={worry.isResolved ? undefined : t(`worries.noAnswersFor${worry.isMine ? 'Author' : 'Reader'}`)}
           />

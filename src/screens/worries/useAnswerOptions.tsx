@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AnswerView } from '@/api/generated/types.gen';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
 import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
-import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 import { useDeleteAnswer } from '@/features/worries/queries';
 
 /** Returns a function that opens an answer's menu, and the sheets to render. */
@@ -13,7 +13,7 @@ export function useAnswerOptions(worryId: string) {
   const confirm = useConfirm();
   const deleteAnswer = useDeleteAnswer();
   const [answer, setAnswer] = useState<AnswerView | null>(null);
-  const [reportedId, setReportedId] = useState<string | null>(null);
+  const { createReportAction, reportSheet } = useSafetyActions();
 
   const confirmDelete = async (answerId: string) => {
     const isConfirmed = await confirm({
@@ -27,14 +27,14 @@ export function useAnswerOptions(worryId: string) {
   const getAction = ({ id, isMine }: AnswerView): SheetAction =>
     isMine
       ? { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: () => confirmDelete(id) }
-      : { label: t('worries.report'), icon: 'flag-outline', onPress: () => setReportedId(id) };
+      : createReportAction({ targetType: 'answer', targetId: id });
 
   const optionSheets = (
     <>
       {answer && (
         <ActionSheet title={t('worries.answer')} actions={[getAction(answer)]} onClose={() => setAnswer(null)} />
       )}
-      {reportedId && <ReportSheet targetType="answer" targetId={reportedId} onClose={() => setReportedId(null)} />}
+      {reportSheet}
     </>
   );
   return { showOptions: setAnswer, optionSheets };

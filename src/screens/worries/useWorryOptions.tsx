@@ -5,7 +5,7 @@ import type { WorryView } from '@/api/generated/types.gen';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
-import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 import { useDeleteWorry, useHideWorry, useUpdateWorryResolution } from '@/features/worries/queries';
 
 /** Returns a function that opens a worry's menu, and the sheets to render. `onRemoved` follows Hide and Delete. */
@@ -17,7 +17,7 @@ export function useWorryOptions(onRemoved?: () => void) {
   const deleteWorry = useDeleteWorry();
   const updateResolution = useUpdateWorryResolution();
   const [worry, setWorry] = useState<WorryView | null>(null);
-  const [reportedId, setReportedId] = useState<string | null>(null);
+  const { createReportAction, reportSheet } = useSafetyActions();
 
   const confirmDelete = async (worryId: string) => {
     const isConfirmed = await confirm({
@@ -49,7 +49,7 @@ export function useWorryOptions(onRemoved?: () => void) {
       icon: 'eye-off-outline',
       onPress: () => hideWorry.mutate({ path: { worry_id: id } }, { onSuccess: handleHidden }),
     },
-    { label: t('worries.report'), icon: 'flag-outline', onPress: () => setReportedId(id) },
+    createReportAction({ targetType: 'worry', targetId: id }),
   ];
 
   const optionSheets = (
@@ -61,7 +61,7 @@ export function useWorryOptions(onRemoved?: () => void) {
           onClose={() => setWorry(null)}
         />
       )}
-      {reportedId && <ReportSheet targetType="worry" targetId={reportedId} onClose={() => setReportedId(null)} />}
+      {reportSheet}
     </>
   );
   return { showOptions: setWorry, optionSheets };
