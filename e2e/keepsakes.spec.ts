@@ -4,6 +4,7 @@ import { pathToFileURL } from 'node:url';
 import type { Page } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
+import { typeLetter } from './support/composer';
 import { expect, getButton, getText, test } from './support/fixtures';
 import { createMediaElement, expectImageLoaded } from './support/media';
 import { callApi, createFriends, createTextElement, createUser, sendLetter } from './support/server';
@@ -19,7 +20,7 @@ async function expectVoiceNoteToPlay(page: Page) {
 test('a letter is addressed to anyone with the link', async ({ openApp }) => {
   const page = await openApp(await createUser('Lena'), '/compose');
 
-  await page.getByRole('textbox').fill('For whoever finds this');
+  await typeLetter(page, 'For whoever finds this');
   await getButton(page, /^To:/).click();
   await page.getByRole('radio', { name: /^Anyone with the link/ }).click();
   await getButton(page, 'Send').click();

@@ -26,6 +26,7 @@ from waxwing.letters.router import router as letters_router
 from waxwing.media.router import router as media_router
 from waxwing.media_access.router import router as media_access_router
 from waxwing.moderation.router import router as moderation_router
+from waxwing.monitoring.router import router as monitoring_router
 from waxwing.orders.router import router as orders_router
 from waxwing.payments.router import router as payments_router
 from waxwing.printing.router import router as printing_router
@@ -56,6 +57,7 @@ ROUTERS = [
     media_router,
     media_access_router,
     moderation_router,
+    monitoring_router,
     orders_router,
     payments_router,
     printing_router,

@@ -15,6 +15,7 @@ from waxwing.exports.service import delete_expired_exports
 from waxwing.fulfillment.shipments import SUBMIT_SHIPMENT_HANDLER
 from waxwing.jobs.tasks import PeriodicTask, create_job_task
 from waxwing.media_access.cleanup import OBJECT_DELETION_HANDLER, delete_unreferenced_media
+from waxwing.monitoring.backlog import measure_backlog
 from waxwing.orders.refunds import CARD_REFUND_HANDLER
 from waxwing.payments.outcomes import time_out_due_orders
 from waxwing.push.handlers import CHECK_RECEIPTS_HANDLER, SEND_PUSHES_HANDLER
@@ -33,6 +34,7 @@ TASKS = [
     PeriodicTask("deliver_due_letters", deliver_due_letters),
     PeriodicTask("time_out_due_orders", time_out_due_orders),
     PeriodicTask("expire_due_envelopes", expire_due_envelopes),
+    PeriodicTask("measure_backlog", measure_backlog, timedelta(seconds=10)),
     PeriodicTask("delete_expired_codes", delete_expired_codes, CLEANUP_INTERVAL),
     PeriodicTask("delete_expired_rate_limits", delete_expired_rate_limits, CLEANUP_INTERVAL),
     PeriodicTask("delete_unreferenced_media", delete_unreferenced_media, CLEANUP_INTERVAL),

@@ -1,4 +1,3 @@
-import asyncio
 import json
 
 import typer
@@ -6,8 +5,7 @@ import typer
 from waxwing.app import create_openapi_document
 from waxwing.core.migrations import upgrade_database
 from waxwing.core.settings import DatabaseSettings
-from waxwing.main import create_production_context
-from waxwing.worker import run_worker
+from waxwing.main import run_api_process, run_worker_process
 
 commands = typer.Typer()
 
@@ -18,10 +16,16 @@ def migrate_database() -> None:
     upgrade_database(DatabaseSettings().database_url)
 
 
+@commands.command("api")
+def start_api(port: int = 8000) -> None:
+    """Serve the API until SIGTERM."""
+    run_api_process(port)
+
+
 @commands.command("worker")
 def start_worker() -> None:
     """Run scheduled delivery, expiry and the job queue until SIGTERM."""
-    asyncio.run(run_worker(create_production_context()))
+    run_worker_process()
 
 
 @commands.command("openapi")

@@ -10,6 +10,14 @@ from waxwing.providers.sms import HttpSmsSender, SmsGatewaySettings
 from waxwing.providers.storage import S3MediaStorage, S3Settings
 
 HTTP_TIMEOUT_SECONDS = 10
+PROVIDER_SETTINGS_CLASSES = (
+    ExpoPushSettings,
+    FulfillmentSettings,
+    PaymentGatewaySettings,
+    S3Settings,
+    SmsGatewaySettings,
+    SmtpSettings,
+)
 
 
 def create_production_providers() -> Providers:
