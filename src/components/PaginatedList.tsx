@@ -32,6 +32,18 @@ export function usePageItems<Item>(data: InfiniteData<{ items: Item[] }> | undef
   return useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
 }
 
+/** Returns the list props that load the next page and show its progress or failure. */
+export function usePaginationProps<Item>(query: PaginatedQuery<Item>) {
+  const { t } = useTranslation();
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  };
+  const retryButton = query.isFetchNextPageError ? (
+    <Button label={t('common.retryMore')} variant="text" onPress={loadNextPage} />
+  ) : null;
+  return { onEndReached: loadNextPage, ListFooterComponent: query.isFetchingNextPage ? <LoadingState /> : retryButton };
+}
+
 /** A list between the gutters, with pagination, pull to refresh, and loading, empty, error and offline states. */
 export function PaginatedList<Item extends { id: string }>({
   query,
@@ -40,9 +52,9 @@ export function PaginatedList<Item extends { id: string }>({
   header,
   ...listProps
 }: PaginatedListProps<Item>) {
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const items = usePageItems(query.data);
+  const paginationProps = usePaginationProps(query);
   const refreshControl = useRefreshControl(query.refetch);
 
   if (items.length === 0) {
@@ -54,26 +66,18 @@ export function PaginatedList<Item extends { id: string }>({
     );
   }
 
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  };
-  const retryButton = query.isFetchNextPageError ? (
-    <Button label={t('common.retryMore')} variant="text" onPress={loadNextPage} />
-  ) : null;
-
   return (
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}
-      onEndReached={loadNextPage}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       // The default would keep a new first row scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottom + spacing.gutter }}
       ListHeaderComponent={header}
-      ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : retryButton}
+      {...paginationProps}
       {...listProps}
     />
   );

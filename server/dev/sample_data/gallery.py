@@ -13,6 +13,7 @@ from dev.factories import (
     create_text_element,
 )
 from dev.sample_data import gallery_texts as texts
+from dev.sample_data.media import Scene, create_handwriting_element, create_photo_element
 from dev.sample_data.people import SamplePeople
 from waxwing.gallery.models import Comment, Follow, GalleryPost, PostLike
 from waxwing.gallery.publishing import publish_letter
@@ -55,6 +56,11 @@ def add_comment(session: AsyncSession, post: GalleryPost, author: User, text: st
 async def seed_gallery(environment: DevEnvironment, people: SamplePeople) -> None:
     """Robin is the test moderator. Rex has written what is in the moderation queue."""
     now = environment.clock.now()
+    ferry_elements: list[Element] = [
+        create_text_element(texts.FERRY_LETTER),
+        await create_photo_element(environment, people.amara.id, Scene.NIGHT, "The same crossing, with a ticket"),
+        await create_handwriting_element(environment, people.amara.id, "— Amara"),
+    ]
     async with environment.context.session_factory.begin() as session:
         robin = await create_onboarded_user(session, "Robin", now - timedelta(days=700), email="robin@example.com")
         robin.role = Role.MODERATOR
@@ -65,7 +71,9 @@ async def seed_gallery(environment: DevEnvironment, people: SamplePeople) -> Non
             sent_at = now - timedelta(hours=age_hours)
             return await create_open_post(session, author, [create_text_element(text)], stamp, paper, sent_at)
 
-        ferry_post = await publish_text(people.amara, texts.FERRY_LETTER, Stamp.MOON, Paper.AIRMAIL, 50)
+        ferry_post = await create_open_post(
+            session, people.amara, ferry_elements, Stamp.MOON, Paper.AIRMAIL, now - timedelta(days=2)
+        )
         bus_post = await publish_text(people.sam, texts.BUS_LETTER, Stamp.TRAIN, Paper.RULED, 3)
         noodle_post = await publish_text(people.mei, texts.NOODLE_LETTER, Stamp.LANTERN, Paper.BLOSSOM, 20)
         swimming_post = await publish_text(people.noor, texts.SWIMMING_LETTER, Stamp.WHALE, Paper.CREAM, 130)

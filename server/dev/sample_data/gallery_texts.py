@@ -9,11 +9,11 @@ warm.
 Somebody brought tea in a mug with a puffin on it. Nobody asked why I was crossing at midnight, or why with a cello.
 I got into the conservatoire. I still owe you the fare, and the mug is on my desk. I am sorry about the mug."""
 
-BUS_LETTER = """To the woman on the 38 bus
+BUS_LETTER = """To a stranger on the 38
 You saw me rehearsing for an interview and said, without looking up from your crossword, “Slower.”
 I went slower. I start on Monday. Seven down was “almanac”, by the way. I thought of it at the next stop."""
 
-FLAT_LETTER = """To whoever rents flat 4 next
+FLAT_LETTER = """To the next tenant
 The kitchen window sticks unless you lift it first. The light is best at four. Mrs Okafor downstairs will say that she \
 does not want soup, and she does.
 I was very happy here. I hope it is catching."""

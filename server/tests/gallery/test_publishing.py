@@ -23,6 +23,14 @@ async def test_open_letter_that_starts_with_a_paragraph_has_no_title(lena, outsi
     assert (post["title"], post["excerpt"]) == ("", paragraph)
 
 
+async def test_excerpt_of_a_long_letter_ends_with_an_ellipsis(lena, outsider):
+    await create_post(lena, text="To the ferry crew\n" + "Thank you. " * 30)
+
+    [post] = await outsider.get_items("/posts")
+
+    assert post["excerpt"].endswith("…")
+
+
 async def test_scheduled_open_letter_appears_when_due(environment, clock, lena, outsider):
     await send_letter(lena, recipient=GALLERY_RECIPIENT, send_at=clock.now() + timedelta(hours=1))
     assert await list_post_ids(outsider) == []

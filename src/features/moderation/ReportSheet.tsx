@@ -8,10 +8,10 @@ import { MAX_SHORT_TEXT_CHARACTERS } from '@/api/generated/limits';
 import type { ReportReason, ReportTargetType } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
 import { useToast } from '@/components/feedback/ToastProvider';
-import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/textSchema';
 import { BottomSheet } from '@/components/layout/BottomSheet';
+import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -57,7 +57,15 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportTarget & { 
       </Text>
       {reason ? (
         <>
-          <ChoiceRow title={t(`moderation.reasons.${reason}`)} isSelected onPress={() => setReason(undefined)} />
+          <ListRow
+            title={t(`moderation.reasons.${reason}`)}
+            trailing={
+              <Text variant="button" color="primary">
+                {t('moderation.changeReason')}
+              </Text>
+            }
+            onPress={() => setReason(undefined)}
+          />
           <FormTextField
             control={control}
             name="details"

@@ -23,6 +23,7 @@ export const moderation = {
     selfHarm: 'Someone may be in danger',
     other: 'Something else',
   },
+  changeReason: 'Change',
   details: 'Anything to add? (optional)',
   sendReport: 'Send report',
   reportSent: 'Thank you. A moderator will take a look.',

@@ -23,6 +23,7 @@ export const moderation = {
     selfHarm: '有人可能身处危险',
     other: '其他问题',
   },
+  changeReason: '更改',
   details: '还有要补充的吗？（选填）',
   sendReport: '提交举报',
   reportSent: '谢谢你，管理员会尽快查看。',

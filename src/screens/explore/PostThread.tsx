@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
 import type { PostComment, PostDetail } from '@/api/generated/types.gen';
-import { Button } from '@/components/Button';
-import { LoadingState } from '@/components/feedback/LoadingState';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
 import { MessageBar } from '@/components/form/MessageBar';
-import { usePageItems } from '@/components/PaginatedList';
+import { usePageItems, usePaginationProps } from '@/components/PaginatedList';
 import { Text } from '@/components/Text';
 import { openAuthor } from '@/features/gallery/navigation';
 import { PostArticle } from '@/features/gallery/PostArticle';
@@ -37,6 +35,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
   const inputRef = useRef<TextInput>(null);
   const query = useComments(post.id);
   const comments = usePageItems(query.data);
+  const paginationProps = usePaginationProps(query);
   const createComment = useCreateComment();
   const { openMenu, menuElement } = useCommentMenu();
   const refreshControl = useRefreshControl(() => Promise.all([refetchPost(), query.refetch()]));
@@ -48,13 +47,6 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
     if (isPostedCommentFirst) void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
   }, [isPostedCommentFirst]);
 
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  };
-  const retryButton = query.isFetchNextPageError ? (
-    <Button label={t('common.retryMore')} variant="text" onPress={loadNextPage} />
-  ) : null;
-
   return (
     <>
       <FlashList
@@ -62,7 +54,6 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
         data={comments}
         keyExtractor={(comment) => comment.id}
         renderItem={({ item }) => <CommentRow comment={item} now={now} onOpenMenu={openMenu} />}
-        onEndReached={loadNextPage}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -88,7 +79,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
             <QueryFallback query={query} />
           )
         }
-        ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : retryButton}
+        {...paginationProps}
       />
       <MessageBar
         label={t('gallery.commentField')}

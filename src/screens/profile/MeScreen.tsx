@@ -5,6 +5,7 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { DraftsRow } from '@/features/drafts/DraftsRow';
 import { FriendsRow } from '@/features/friends/FriendsRow';
 import { IntimateAccountsRow } from '@/features/intimateAccounts/IntimateAccountsRow';
+import { SuspensionNotice } from '@/features/moderation/SuspensionNotice';
 import { OrdersRow } from '@/features/orders/OrdersRow';
 import { useProfile } from '@/features/profile/queries';
 import { StepsRow } from '@/features/steps/StepsRow';
@@ -23,6 +24,7 @@ export function MeScreen() {
     <Screen>
       <ScrollBody refreshControl={refreshControl}>
         {profile && <ProfileHeader profile={profile} />}
+        <SuspensionNotice />
         <ProfileStatistics />
         <WalletCard opensWallet />
         <IntimateAccountsRow />

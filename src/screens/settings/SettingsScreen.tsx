@@ -1,10 +1,9 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { useToast } from '@/components/feedback/ToastProvider';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -14,21 +13,17 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { Text } from '@/components/Text';
 import { useSignOut } from '@/features/account/useSignOut';
 import { useProfile, useServerConfig } from '@/features/profile/queries';
+import { useContactSupport } from '@/features/profile/useContactSupport';
 import { spacing } from '@/theme';
 
 import { AppearanceRow, LanguageRow } from './PreferenceRows';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const contactSupport = useContactSupport();
   const { data: profile } = useProfile();
   const supportEmail = useServerConfig().data?.supportEmail;
   const { confirmSignOut, isSigningOut } = useSignOut();
-
-  const contactSupport = (address: string) =>
-    Linking.openURL(`mailto:${address}`).catch(() =>
-      showToast(t('settings.noMailApp', { supportEmail: address }), 'error'),
-    );
 
   return (
     <Screen>

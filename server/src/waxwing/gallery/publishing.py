@@ -18,7 +18,7 @@ from waxwing.gallery.errors import LetterNotDeliveredError, PublicationBarredErr
 from waxwing.gallery.models import GalleryPost, PostKind
 from waxwing.gallery.posts import GALLERY_TOPIC, get_post_letter
 from waxwing.gallery.schemas import PostInput, Publication
-from waxwing.letters.content import load_body
+from waxwing.letters.content import MAX_EXCERPT_CHARACTERS, load_body
 from waxwing.letters.elements import PhotoElement, extract_plain_text
 from waxwing.letters.models import DELIVERED_STATES, EDITABLE_STATES, Letter, RecipientKind
 from waxwing.letters.service import lock_own_letter
@@ -41,7 +41,9 @@ async def load_public_text(session: AsyncSession, letter: Letter) -> str:
 
 def create_excerpt(letter: Letter, title: str) -> str:
     """Return the excerpt of letter, without its first line if that is also title."""
-    return letter.excerpt.removeprefix(title).lstrip() if title == letter.title else letter.excerpt
+    excerpt = letter.excerpt.removeprefix(title).lstrip() if title == letter.title else letter.excerpt
+    is_truncated = count_characters(letter.excerpt) >= MAX_EXCERPT_CHARACTERS
+    return f"{excerpt.rstrip()}…" if is_truncated else excerpt
 
 
 def is_publication_barred(post: GalleryPost) -> bool:

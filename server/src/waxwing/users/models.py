@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waxwing.core.database import Entity
@@ -16,6 +16,7 @@ class Role(StrEnum):
 
 class User(Entity):
     __tablename__ = "users"
+    __table_args__ = (Index("ix_users_moderators", "role", postgresql_where=text("role = 'moderator'")),)
 
     public_id: Mapped[str] = mapped_column(unique=True)
     # Empty before onboarding and after deletion.

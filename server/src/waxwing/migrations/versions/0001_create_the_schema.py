@@ -74,6 +74,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("public_id", name=op.f("uq_users_public_id")),
     )
     op.create_index(op.f("ix_users_avatar_media_key"), "users", ["avatar_media_key"], unique=False)
+    op.create_index(
+        "ix_users_moderators", "users", ["role"], unique=False, postgresql_where=sa.text("role = 'moderator'")
+    )
     op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
