@@ -3,7 +3,7 @@ import { Text as NativeText } from 'react-native';
 import { createThemedStyles, fonts } from '@/theme';
 
 /** Splits `text` so that the parts at odd indexes are the occurrences of the terms of `query`. */
-export function splitByTerms(text: string, query: string): string[] {
+function splitByTerms(text: string, query: string): string[] {
   const escapedTerms = query
     .trim()
     .split(/\s+/)

@@ -21,7 +21,7 @@ from waxwing.letters.schemas import LetterSummary
 from waxwing.letters.search_text import extract_searchable_text, normalize_search_text
 
 MAX_TERM_COUNT = 8
-# The characters of context before a match. A row of Chinese text shows about 15 characters a line.
+# The characters of context before a match. A result row shows two lines of about 15 Chinese characters.
 SNIPPET_LEAD_CHARACTERS = 16
 
 
@@ -38,7 +38,8 @@ def build_term_condition(user_id: UUID, term: str) -> ColumnElement[bool]:
             )
         ),
     )
-    normalized_term = normalize_search_text(term)
+    # As a subquery, the term is normalized once and not for each row, also in a prepared statement's generic plan.
+    normalized_term = select(normalize_search_text(term)).scalar_subquery()
     is_readable = or_(~MailboxEntry.is_unread, Letter.trigger == OpeningTrigger.NONE)
     return or_(
         and_(is_readable, func.strpos(LetterSearchText.normalized_text, normalized_term) > 0),
