@@ -53,6 +53,11 @@ export async function chooseFromLibrary(page: Page, ...filePaths: string[]) {
   await (await fileChooser).setFiles(filePaths);
 }
 
+export async function addFromLibrary(page: Page, toolName: 'Photo' | 'Video', ...filePaths: string[]) {
+  await page.getByRole('button', { name: toolName, exact: true }).click();
+  await chooseFromLibrary(page, ...filePaths);
+}
+
 /** Draws a row of loops on the given line of the open handwriting pad. */
 export async function drawLoops(page: Page, lineIndex = 1) {
   const sheet = page.getByRole('img', { name: /Writing area|书写区域/ });

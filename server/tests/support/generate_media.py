@@ -20,7 +20,7 @@ def main(
     generators = {
         "photo": lambda: encode_image(draw_landscape(Scene[scene], width, height), "JPEG"),
         "audio": lambda: generate_audio(seconds),
-        "video": lambda: generate_video(seconds, (width, height)),
+        "video": lambda: generate_video(seconds, picture=draw_landscape(Scene[scene], width, height)),
     }
     content = generators[kind]()
     path.write_bytes(pad_file(content, byte_size) if byte_size else content)

@@ -70,20 +70,22 @@ def generate_video(
     container_format="mp4",
     audio_codec=None,
     pixel_format="yuv420p",
+    picture=None,
 ):
     """Return a video of ten frames with a location tag."""
+    picture = picture or create_picture(size)
     output = BytesIO()
     with av.open(output, "w", container_format) as container:
         container.metadata["location"] = LOCATION_TAG
         options = {"x265-params": "log-level=none"} if codec == "hevc" else {}
         stream = container.add_stream(codec, Fraction(10_000, round(seconds * 1000)), options)
-        stream.cctx.width, stream.cctx.height = size
+        stream.cctx.width, stream.cctx.height = picture.size
         stream.cctx.pix_fmt = pixel_format
         if rotation:
             stream.set_display_rotation(rotation)
         audio_stream = audio_codec and container.add_stream(audio_codec, SAMPLE_RATE, layout="mono")
         for _ in range(10):
-            container.mux(stream.encode(av.VideoFrame.from_image(create_picture(size))))
+            container.mux(stream.encode(av.VideoFrame.from_image(picture)))
         container.mux(stream.encode(None))
         if audio_stream:
             write_tone(container, audio_stream, seconds)
