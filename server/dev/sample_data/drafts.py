@@ -15,7 +15,7 @@ I finally tried your bread recipe. You wrote “bake until it sounds right”, s
 loaf like a neighbour.
 It did not sound right. Please send the missing step."""
 
-TO_FUTURE_LENA = """Things I hope you still do
+TO_FUTURE_LENA = """Things I hope you still do:
 Take the long way home along the canal. Buy the ugly pears. Ring Grandma on Sundays, even when there is no news."""
 
 

@@ -6,7 +6,6 @@ export const drafts = {
   emptyTitle: '没有草稿',
   emptyMessage: '动笔写一封吧，寄出之前它会一直在这里等你。',
   write: '写一封信',
-  to: '寄给{{name}}',
   noRecipient: '还没有收信人',
   noText: '还没有文字',
   recipients: { self: '未来的我', address: '邮寄地址', link: '拿到链接的人', open: '公开信' },

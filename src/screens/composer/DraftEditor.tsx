@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { DraftContent } from '@/api/generated/types.gen';
+import type { DraftContent, Recipient } from '@/api/generated/types.gen';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { getScheduleError } from '@/features/composer/schedule';
 import { selectDraft } from '@/features/drafts/draftsSlice';
@@ -42,6 +42,14 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
   const runBeforeSend = useBeforeSend(draftId);
   const [openSheet, setOpenSheet] = useState<'recipient' | 'schedule' | 'stationery' | 'openLetter' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const scrollRef = useRef<ScrollView>(null);
+  // The offset leaves out the paper's header, which keeps the lines above the attachment in view.
+  const scrollToAttachment = useCallback((offsetY: number) => scrollRef.current?.scrollTo({ y: offsetY }), []);
+
+  const finishRecipientChoice = ({ kind }: Recipient) => {
+    const hasSendTime = Boolean(selectDraft(store.getState(), draftId)?.content.sendAt);
+    setOpenSheet(kind === 'self' && !hasSendTime ? 'schedule' : null);
+  };
 
   const sendContent = async (content: DraftContent) => {
     if (await runBeforeSend()) onSend(content);
@@ -69,6 +77,7 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
       <ComposerTopBar draftId={draftId} onSend={() => void validateAndSend()} />
       <DraftNotices draftId={draftId} />
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="always"
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.scrollContent}
@@ -79,11 +88,13 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
             onChooseRecipient={() => setOpenSheet('recipient')}
             onChooseStamp={() => setOpenSheet('stationery')}
           />
-          <ElementList draftId={draftId} registry={textEditors.registry} />
+          <ElementList draftId={draftId} registry={textEditors.registry} onAttachmentAdded={scrollToAttachment} />
         </PaperSurface>
       </ScrollView>
       <ComposerToolbar draftId={draftId} textEditors={textEditors} />
-      {openSheet === 'recipient' && <RecipientSheet draftId={draftId} onClose={closeSheet} />}
+      {openSheet === 'recipient' && (
+        <RecipientSheet draftId={draftId} onSelected={finishRecipientChoice} onClose={closeSheet} />
+      )}
       {openSheet === 'openLetter' && <OpenLetterSheet draftId={draftId} onConfirm={sendContent} onClose={closeSheet} />}
       {openSheet === 'schedule' && <ScheduleSheet draftId={draftId} onClose={closeSheet} />}
       {openSheet === 'stationery' && <StationerySheet draftId={draftId} onClose={closeSheet} />}

@@ -9,14 +9,21 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 
 import { RecipientSections } from './RecipientSections';
 
-export function RecipientSheet({ draftId, onClose }: { draftId: string; onClose(): void }) {
+interface RecipientSheetProps {
+  draftId: string;
+  /** Called after the recipient is stored. The caller then unmounts the sheet. */
+  onSelected(recipient: Recipient): void;
+  onClose(): void;
+}
+
+export function RecipientSheet({ draftId, onSelected, onClose }: RecipientSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const selected = useDraftField(draftId, 'recipient') ?? null;
 
   const selectRecipient = (recipient: Recipient) => {
     dispatch(updateDraft(draftId, { recipient }));
-    onClose();
+    onSelected(recipient);
   };
 
   return (

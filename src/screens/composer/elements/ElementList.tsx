@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,9 +40,11 @@ function groupElements(elements: DraftElement[]): [DraftElement, ...DraftElement
 interface ElementListProps {
   draftId: string;
   registry: EditorRegistry;
+  /** Receives the distance from the top of the list to a new attachment. */
+  onAttachmentAdded(offsetY: number): void;
 }
 
-export const ElementList = memo(function ElementList({ draftId, registry }: ElementListProps) {
+export const ElementList = memo(function ElementList({ draftId, registry, onAttachmentAdded }: ElementListProps) {
   const { t } = useTranslation();
   const elements = useAppSelector(
     (state) => selectDraft(state, draftId)?.content.elements ?? NO_ELEMENTS,
@@ -50,6 +52,13 @@ export const ElementList = memo(function ElementList({ draftId, registry }: Elem
   );
   // The editors are uncontrolled, so text from another phone reaches them through a new key.
   const loadedRevision = useAppSelector((state) => selectDraft(state, draftId)?.loadedRevision);
+  const [seenIds] = useState(() => new Set(elements.map(({ id }) => id)));
+
+  const reportNewAttachment = (group: DraftElement[], offsetY: number) => {
+    if (group.every(({ id }) => seenIds.has(id))) return;
+    for (const { id } of group) seenIds.add(id);
+    onAttachmentAdded(offsetY);
+  };
 
   return (
     <View key={loadedRevision} style={styles.list}>
@@ -64,7 +73,9 @@ export const ElementList = memo(function ElementList({ draftId, registry }: Elem
             registry={registry}
           />
         ) : (
-          <AttachmentGroup key={group[0].id} draftId={draftId} elements={group} />
+          <View key={group[0].id} onLayout={(event) => reportNewAttachment(group, event.nativeEvent.layout.y)}>
+            <AttachmentGroup draftId={draftId} elements={group} />
+          </View>
         ),
       )}
     </View>
