@@ -17,7 +17,7 @@ class SmsGatewaySettings(BaseSettings):
 
 
 class HttpSmsSender:
-    """Client for the SMS gateway contract in docs/providers.md."""
+    """Client for the SMS gateway contract in docs/accounts.md."""
 
     def __init__(self, settings: SmsGatewaySettings, http_client: httpx.AsyncClient) -> None:
         self.settings = settings

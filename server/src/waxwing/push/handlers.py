@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.context import AppContext
 from waxwing.core.text import Language
+from waxwing.jobs.models import Job
 from waxwing.jobs.runner import JobHandler
 from waxwing.jobs.service import JobPayload, enqueue_job
 from waxwing.providers.push import PushMessage
@@ -63,6 +64,12 @@ async def check_receipts(context: AppContext, _job_id: UUID, payload: CheckRecei
         await session.execute(delete(PushToken).where(PushToken.token.in_(tokens)))
 
 
+async def discard_job(context: AppContext, job_id: UUID, _payload: JobPayload) -> None:
+    """A push that is hours late is of no use to an operator, and its payload holds nicknames."""
+    async with context.session_factory.begin() as session:
+        await session.execute(delete(Job).where(Job.id == job_id))
+
+
 # concurrency=1 lets the adapter's pacing hold this process to the service's rate limit.
-SEND_PUSHES_HANDLER = JobHandler(SendPushesPayload, send_pushes, concurrency=1)
-CHECK_RECEIPTS_HANDLER = JobHandler(CheckReceiptsPayload, check_receipts, concurrency=1)
+SEND_PUSHES_HANDLER = JobHandler(SendPushesPayload, send_pushes, discard_job, concurrency=1)
+CHECK_RECEIPTS_HANDLER = JobHandler(CheckReceiptsPayload, check_receipts, discard_job, concurrency=1)
