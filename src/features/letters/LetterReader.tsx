@@ -16,6 +16,7 @@ import { LetterOpening } from './opening/LetterOpening';
 
 const ENTER_DURATION_MS = 280;
 // The revealed height grows in steps, so that scrolling does not re-render the sheet on every frame.
+// A step is smaller than the padding below the last element, so scrolling to the end reveals every element.
 const REVEAL_STEP = 40;
 
 interface LetterReaderProps {
@@ -103,7 +104,7 @@ function ScrollingSheet({
   const [revealedHeight, setRevealedHeight] = useState(0);
 
   const revealSheet = (visibleBottom: number) => {
-    const steppedHeight = (Math.floor(visibleBottom / REVEAL_STEP) - 1) * REVEAL_STEP;
+    const steppedHeight = Math.floor(visibleBottom / REVEAL_STEP) * REVEAL_STEP;
     if (isFirstView) setRevealedHeight((height) => Math.max(height, steppedHeight));
   };
 
@@ -111,7 +112,7 @@ function ScrollingSheet({
     <Animated.View entering={isFirstView ? FadeInDown.duration(ENTER_DURATION_MS) : undefined} style={styles.fill}>
       <ScrollBody
         contentContainerStyle={styles.content}
-        scrollEventThrottle={100}
+        scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => revealSheet(nativeEvent.layout.height)}
         onScroll={({ nativeEvent }) => revealSheet(nativeEvent.contentOffset.y + nativeEvent.layoutMeasurement.height)}
       >
