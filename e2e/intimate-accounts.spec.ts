@@ -1,7 +1,8 @@
+import { chooseRecipient, sendFromComposer, typeLetter } from './support/composer';
 import { expect, getButton, getText, test } from './support/fixtures';
 import { chooseFromLibrary, expectImageLoaded, generateMedia } from './support/media';
-import { createActivationCode, createIntimateAccount, handOverAccount } from './support/people';
-import { createUser } from './support/server';
+import { createActivationCode, createIntimateAccount, getServerDate, handOverAccount } from './support/people';
+import { advanceClock, createUser } from './support/server';
 
 test('a heart shows on the other phone', async ({ openApp }) => {
   const [lena, sam] = [await createUser('Lena'), await createUser('Sam')];
@@ -39,4 +40,26 @@ test('a scanned code hands over a photo, and an undo takes it back', async ({ op
   await getButton(lenaPage, 'Undo activation').click();
 
   await expect(getText(dadPage, 'Nothing here')).toBeVisible();
+});
+
+test('a letter to a future child is read with its photo 18 years later', async ({ openApp }) => {
+  const lena = await createUser('Lena');
+  const accountPath = await createIntimateAccount(lena, 'futureChild', 'Little Bean', await getServerDate(128));
+  const lenaPage = await openApp(lena, '/compose');
+  await chooseRecipient(lenaPage, 'Little Bean');
+  await typeLetter(lenaPage, 'Before we have met');
+  await getButton(lenaPage, 'Photo').click();
+  await chooseFromLibrary(lenaPage, generateMedia('photo'));
+  await expect(getText(lenaPage, '1 of 9 photos')).toBeVisible();
+  await sendFromComposer(lenaPage);
+
+  await advanceClock({ days: 18 * 365.25 });
+  const code = await createActivationCode(lena, accountPath);
+  const childPage = await openApp(await createUser('Ada'), `/activate?code=${code}`);
+  await getButton(childPage, 'Activate').click();
+  await getButton(childPage, /Unread · photo/).click();
+  await getButton(childPage, 'Break the seal').click();
+
+  await expect(getText(childPage, 'Before we have met')).toBeVisible();
+  await expectImageLoaded(childPage.getByAltText(/^Photo/));
 });

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.support.clients import get_error_code
+from tests.support.media import upload_media
 from waxwing.letters.models import OpeningTrigger
 
 
@@ -70,3 +71,13 @@ async def test_letter_removed_from_the_mailbox_can_be_restored(lena, sam, shared
     await sam.post(f"{shared_account.path}/entries/{entry['id']}/restore-letter")
 
     assert (await sam.get_json(f"/letters/{letter_id}"))["isReceived"]
+
+
+async def test_photo_is_served_to_the_parties_only(lena, sam, outsider, shared_account):
+    media_key = (await upload_media(lena))["key"]
+    await lena.put(
+        f"{shared_account.path}/entries/{uuid4()}", json={"kind": "photo", "mediaKey": media_key, "text": ""}
+    )
+
+    assert (await sam.get(f"/media/{media_key}")).status_code == 200
+    assert (await outsider.get(f"/media/{media_key}")).status_code == 404

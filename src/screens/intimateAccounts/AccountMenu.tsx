@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IntimateAccountDetail } from '@/api/generated/types.gen';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
-import { IconButton } from '@/components/IconButton';
-import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
+import type { SheetAction } from '@/components/layout/ActionSheet';
+import { MenuButton } from '@/components/layout/MenuButton';
 import { getAccountName } from '@/features/intimateAccounts/labels';
 import { useCloseIntimateAccount, useDeleteIntimateAccount } from '@/features/intimateAccounts/queries';
 import { getDisplayName } from '@/features/profile/displayName';
@@ -16,7 +15,6 @@ export function AccountMenu({ account }: { account: IntimateAccountDetail }) {
   const confirm = useConfirm();
   const closeAccount = useCloseIntimateAccount();
   const deleteAccount = useDeleteIntimateAccount();
-  const [isOpen, setIsOpen] = useState(false);
   const { id, otherParty, isOwner, isClosed } = account;
   const path = { account_id: id };
 
@@ -53,15 +51,9 @@ export function AccountMenu({ account }: { account: IntimateAccountDetail }) {
       : { icon: 'trash-outline', label: t('intimate.menu.delete'), isDestructive: true, onPress: confirmDelete };
 
   return (
-    <>
-      <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ActionSheet
-          title={getAccountName(account)}
-          actions={isOwner && !isClosed ? [editAction, finalAction] : [finalAction]}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <MenuButton
+      title={getAccountName(account)}
+      actions={isOwner && !isClosed ? [editAction, finalAction] : [finalAction]}
+    />
   );
 }

@@ -25,7 +25,7 @@ export function AccountNotices({ account }: { account: IntimateAccountDetail }) 
           icon="key-outline"
           message={t('intimate.detail.activatedNotice', {
             nickname: getDisplayName(otherParty),
-            date: formatDate(undoDeadline, 'dayAndTime'),
+            date: formatDate(undoDeadline, 'day'),
           })}
           action={{ label: t('intimate.detail.undo'), onPress: () => confirmUndo(otherParty) }}
         />

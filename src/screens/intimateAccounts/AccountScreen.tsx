@@ -53,6 +53,8 @@ export function AccountScreen() {
   const openCodeSheet = () => setOpenSheet('code');
   const closeSheet = () => setOpenSheet(null);
   const isActivated = account.otherParty !== null;
+  // The sheet closes when the other phone uses its code.
+  if (isActivated && openSheet === 'code') closeSheet();
 
   return (
     <Screen>
@@ -84,7 +86,9 @@ export function AccountScreen() {
           <EmptyState
             picture={<StampImage stamp="kite" width={72} />}
             title={t('intimate.detail.emptyTitle')}
-            message={t('intimate.detail.emptyMessage', { name: getAccountName(account) })}
+            message={
+              account.isClosed ? undefined : t('intimate.detail.emptyMessage', { name: getAccountName(account) })
+            }
           />
         }
       />
@@ -93,7 +97,7 @@ export function AccountScreen() {
           <Button icon="add" label={t('intimate.entry.add')} onPress={() => setOpenSheet('addEntry')} />
         </BottomBar>
       )}
-      {openSheet === 'code' && !isActivated && <ActivationCodeSheet account={account} onClose={closeSheet} />}
+      {openSheet === 'code' && <ActivationCodeSheet account={account} onClose={closeSheet} />}
       {openSheet === 'addEntry' && <AddEntrySheet account={account} onClose={closeSheet} />}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { INTIMACY_PER_LETTER } from '@/api/generated/limits';
 import type { IntimateAccountDetail, TimelineEntry } from '@/api/generated/types.gen';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
 import { IconButton } from '@/components/IconButton';
+import { ActionSheet } from '@/components/layout/ActionSheet';
 import { Text } from '@/components/Text';
 import { useDeleteEntry } from '@/features/intimateAccounts/queries';
 import { getDisplayName } from '@/features/profile/displayName';
@@ -28,6 +30,7 @@ export function TimelineRow({ account, entry, now }: TimelineRowProps) {
   const styles = useStyles();
   const confirm = useConfirm();
   const deleteEntry = useDeleteEntry();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isAuthor = entry.author.id === useUserId();
   const isLetter = entry.kind === 'letter';
   const details = [
@@ -56,11 +59,11 @@ export function TimelineRow({ account, entry, now }: TimelineRowProps) {
         </Text>
         {isAuthor && !account.isClosed && (
           <IconButton
-            icon="trash-outline"
+            icon="ellipsis-horizontal"
             size={16}
             color="outline"
-            label={t('intimate.entry.delete')}
-            onPress={confirmDelete}
+            label={t('intimate.entry.options')}
+            onPress={() => setIsMenuOpen(true)}
           />
         )}
       </View>
@@ -73,6 +76,15 @@ export function TimelineRow({ account, entry, now }: TimelineRowProps) {
         {entry.photo && <TimelinePhoto photo={entry.photo} caption={entry.text} />}
         {isLetter && <TimelineLetter accountId={account.id} entry={entry} />}
       </View>
+      {isMenuOpen && (
+        <ActionSheet
+          title={formatDayHeading(entry.createdAt, now)}
+          actions={[
+            { icon: 'trash-outline', label: t('intimate.entry.delete'), isDestructive: true, onPress: confirmDelete },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
     </View>
   );
 }
