@@ -15,9 +15,7 @@ export function usePaymentRecovery(): void {
 
   const resumePayment = useStableCallback(([order]: OrderDetail[]) => {
     // On any other screen, a link or the user has already chosen where to go.
-    if (!order || pathname !== '/') return;
-    if (order.letterId) router.push({ pathname: '/compose', params: { draftId: order.letterId } });
-    router.push(getPaymentPath(order.id));
+    if (order && pathname === '/') router.push(getPaymentPath(order.id));
   });
 
   useEffect(() => {

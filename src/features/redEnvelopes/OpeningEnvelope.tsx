@@ -13,11 +13,12 @@ import { Text } from '@/components/Text';
 import { radii, spacing } from '@/theme';
 import { RED_ENVELOPE_COLORS as COLORS } from '@/theme/moneyColors';
 
-import { Coin, ENVELOPE_RATIOS, RedEnvelopeFlap, RedEnvelopePocket, RedEnvelopeSeal } from './RedEnvelopeArtwork';
+import { Coin, ENVELOPE_RATIOS, Glow, RedEnvelopeFlap, RedEnvelopePocket, RedEnvelopeSeal } from './RedEnvelopeArtwork';
 
 const DURATION_MS = 1600;
 const WIDTH = 200;
 const NOTE_RISE = 112;
+const GLOW_SIZE = 320;
 const SEAL_SIZE = WIDTH * ENVELOPE_RATIOS.seal;
 const FLAP_HEIGHT = WIDTH * ENVELOPE_RATIOS.flapHeight;
 
@@ -51,25 +52,28 @@ function FlyingCoin({ x, y, size, progress }: (typeof COINS)[number] & { progres
   );
 }
 
-/** The seal spins away, the flap lifts, and a note with the amount rises among coins. Reduced motion shows the end. */
+/** The seal spins, the flap lifts, and a note with the amount rises among coins. Reduced motion shows the end. */
 export function OpeningEnvelope({ amount, greeting }: { amount: string; greeting: string }) {
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear })), [progress]);
 
   const sealStyle = useAnimatedStyle(() => ({
-    opacity: 1 - getPhase(progress.get(), 0.3, 0.38),
     transform: [{ scaleX: Math.cos(getPhase(progress.get(), 0, 0.34) * 4 * Math.PI) }],
   }));
   const closedFlapStyle = useAnimatedStyle(() => ({
     transform: [{ scaleY: interpolate(progress.get(), [0.32, 0.44], [1, 0], 'clamp') }],
   }));
   const openFlapStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: -getPhase(progress.get(), 0.44, 0.6) }] }));
+  const glowStyle = useAnimatedStyle(() => ({ opacity: getPhase(progress.get(), 0.45, 0.9) }));
   const noteStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -NOTE_RISE * getPhase(progress.get(), 0.5, 0.9) }],
   }));
 
   return (
     <View aria-hidden style={styles.stage}>
+      <Animated.View style={[styles.layer, styles.glow, glowStyle]}>
+        <Glow size={GLOW_SIZE} />
+      </Animated.View>
       <Animated.View style={[styles.layer, styles.flap, styles.openFlap, openFlapStyle]}>
         <RedEnvelopeFlap width={WIDTH} color={COLORS.lining} />
       </Animated.View>
@@ -95,6 +99,7 @@ export function OpeningEnvelope({ amount, greeting }: { amount: string; greeting
 const styles = StyleSheet.create({
   stage: { alignItems: 'center', marginTop: NOTE_RISE + 44 },
   layer: { position: 'absolute', top: 0 },
+  glow: { top: -GLOW_SIZE / 2 - NOTE_RISE / 3 },
   flap: { transformOrigin: 'top' },
   openFlap: { top: 2 * WIDTH * ENVELOPE_RATIOS.cornerRadius },
   seal: { top: FLAP_HEIGHT - SEAL_SIZE * 0.6 },

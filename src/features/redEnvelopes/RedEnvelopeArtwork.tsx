@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { BIRD_OUTLINE } from '@/components/artwork/Bird';
 import { Text } from '@/components/Text';
@@ -37,6 +37,20 @@ export function Coin({ size }: { size: number }) {
     <Svg width={size} height={size} viewBox="0 0 100 100">
       <Circle cx={50} cy={50} r={46} fill={COLORS.gold} stroke={COLORS.goldShade} strokeWidth={8} />
       <Rect x={36} y={36} width={28} height={28} rx={3} fill={COLORS.goldShade} />
+    </Svg>
+  );
+}
+
+export function Glow({ size }: { size: number }) {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 100 100">
+      <Defs>
+        <RadialGradient id="envelopeGlow">
+          <Stop offset={0.3} stopColor={COLORS.goldShade} stopOpacity={0.7} />
+          <Stop offset={1} stopColor={COLORS.flap} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Circle cx={50} cy={50} r={50} fill="url(#envelopeGlow)" />
     </Svg>
   );
 }

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 
 import { ErrorReply, installFakeApi } from '@test/fakeApi';
@@ -51,7 +51,7 @@ it('disables Claim while offline', async () => {
   renderCard();
   await findClaimButton();
 
-  onlineManager.setOnline(false);
+  act(() => onlineManager.setOnline(false));
 
   expect(await screen.findByRole('button', { name: 'Claim red envelope', disabled: true })).toBeOnTheScreen();
 });

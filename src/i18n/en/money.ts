@@ -24,9 +24,9 @@ export const money = {
   },
   status: {
     pending: { title: 'Ready to pay', message: 'You’ll pay on our provider’s secure page and come straight back.' },
-    waiting: { title: 'Waiting for confirmation', message: 'This updates by itself once your payment is confirmed.' },
-    paid: { title: 'Paid', message: 'It’s in your letter now, and goes when the letter does.' },
-    declined: { title: 'Payment declined', message: 'You haven’t been charged, and nothing has been sent.' },
+    waiting: { title: 'Waiting for confirmation', message: 'This updates as soon as your payment arrives.' },
+    paid: { title: 'Paid', message: 'It’s tucked into your letter, ready to send.' },
+    declined: { title: 'Payment declined', message: 'You haven’t been charged. Nothing was sent.' },
     timedOut: {
       title: 'Payment timed out',
       message: 'No payment was confirmed within {{minutes}} minutes. If one arrives late, we’ll refund it.',

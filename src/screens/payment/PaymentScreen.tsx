@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -15,10 +16,11 @@ export function PaymentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useOrder(id);
   const order = query.data;
+  const hasComposerBelow = useNavigationState(({ routes }) => routes.at(-2)?.name === 'compose');
 
-  const returnToCaller = () => {
-    // If the gateway's return link restarted the app, no Composer is below this screen.
-    if (order?.letterId && !router.canGoBack()) {
+  const finishPayment = () => {
+    // After a restart or a link, the Composer that started the payment is not in the stack.
+    if (order?.letterId && !hasComposerBelow) {
       router.replace({ pathname: '/compose', params: { draftId: order.letterId } });
     } else {
       goBack();
@@ -28,10 +30,10 @@ export function PaymentScreen() {
   return (
     <Screen>
       <Stack.Screen options={{ animation: 'slide_from_bottom' }} />
-      <TopBar isModal title={t('money.payment.title')} onBack={returnToCaller} />
+      <TopBar isModal title={t('money.payment.title')} />
       {!order && <QueryFallback query={query} />}
-      {order?.state === 'pending' && <PendingPayment order={order} onCancelled={returnToCaller} />}
-      {order && order.state !== 'pending' && <PaymentResult order={order} onDone={returnToCaller} />}
+      {order?.state === 'pending' && <PendingPayment order={order} onCancelled={goBack} />}
+      {order && order.state !== 'pending' && <PaymentResult order={order} onDone={finishPayment} />}
     </Screen>
   );
 }

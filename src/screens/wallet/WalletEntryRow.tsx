@@ -1,3 +1,4 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,12 +22,12 @@ const ENTRY_ICONS: Record<WalletEntry['kind'], IconName> = {
   forfeiture: 'remove-outline',
 };
 
-export function WalletEntryRow({ entry }: { entry: WalletEntry }) {
+export function WalletEntryRow({ entry, now }: { entry: WalletEntry; now: Date }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatMoney = useFormatMoney();
   const { kind, counterparty, amountCents, withdrawalState } = entry;
-  const date = formatDate(entry.createdAt, 'dateAndTime');
+  const date = formatDate(entry.createdAt, isSameYear(entry.createdAt, now) ? 'dayAndTime' : 'shortDate');
   const isCredit = amountCents > 0;
   const isEnvelope = kind === 'envelopeClaim' || kind === 'envelopeExpiry';
 

@@ -9,11 +9,13 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { RedEnvelopeArtwork } from '@/features/redEnvelopes/RedEnvelopeArtwork';
 import { useWallet, useWalletEntries } from '@/features/wallet/queries';
 import { WalletCard } from '@/features/wallet/WalletCard';
+import { useNow } from '@/services/clock';
 
 import { WalletEntryRow } from './WalletEntryRow';
 
 export function WalletScreen() {
   const { t } = useTranslation();
+  const now = useNow();
   const wallet = useWallet();
   const entries = useWalletEntries();
   const hasEntries = Boolean(entries.data?.pages[0]?.items.length);
@@ -23,7 +25,7 @@ export function WalletScreen() {
       <TopBar />
       <PaginatedList
         query={{ ...entries, refetch: () => Promise.all([wallet.refetch(), entries.refetch()]) }}
-        renderItem={(entry) => <WalletEntryRow entry={entry} />}
+        renderItem={(entry) => <WalletEntryRow entry={entry} now={now} />}
         header={
           <>
             <PageTitle title={t('money.wallet.title')} subtitle={t('money.wallet.subtitle')} />
