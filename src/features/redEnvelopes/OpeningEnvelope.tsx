@@ -81,7 +81,7 @@ export function OpeningEnvelope({ amount, greeting }: { amount: string; greeting
         <FlyingCoin key={coin.x} {...coin} progress={progress} />
       ))}
       <Animated.View style={[styles.layer, styles.note, noteStyle]}>
-        <Text variant="numeral" allowFontScaling={false} style={styles.amount}>
+        <Text variant="numeral" allowFontScaling={false} numberOfLines={1} adjustsFontSizeToFit style={styles.amount}>
           {amount}
         </Text>
       </Animated.View>
@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: COLORS.note,
   },
-  amount: { fontSize: 40, lineHeight: 52, color: COLORS.gradient[1] },
+  amount: { fontSize: 36, lineHeight: 52, color: COLORS.gradient[1] },
 });
