@@ -13,6 +13,8 @@ const PREVIEW_DIRECTORY = path.join(__dirname, '../dev/dist');
 
 /** An installed app starts without a network. This gives the preview's own files the same property. */
 async function servePreviewFromDisk(page: Page) {
+  // A page that did not come from the loopback address needs the user's permission to call the test server there.
+  await page.context().grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
   await page.context().route(`${PREVIEW_URL}/**`, (route) => {
     const filePath = path.join(PREVIEW_DIRECTORY, decodeURIComponent(new URL(route.request().url()).pathname));
     const isFile = path.extname(filePath) !== '' && existsSync(filePath);

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
@@ -13,6 +13,13 @@ import { CameraPermissionError, type MediaSource } from '@/services/mediaPicker'
 
 import { checkFileSize, checkVideoDuration } from './fileLimits';
 import { deleteLocalMedia, saveLocalMedia } from './mediaThunks';
+
+const PICK_MUTATION_KEY = ['pickMedia'];
+
+/** Returns true while a picker is open or its files are being prepared. */
+export function useIsPickingMedia(): boolean {
+  return useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
+}
 
 /** Runs a picker and explains its failure to the user, in which case the result is empty. */
 function usePicker() {
@@ -30,6 +37,7 @@ function usePicker() {
   }
 
   const { mutateAsync, isPending } = useMutation({
+    mutationKey: PICK_MUTATION_KEY,
     mutationFn: (pickFiles: () => Promise<MediaInfo[]>) => pickFiles(),
     meta: { isErrorInline: true },
     onError(error) {

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { selectDraft, selectIsStorageFailing } from '@/features/drafts/draftsSlice';
 import { hasUnsyncedChanges, isBlank, isDisposable } from '@/features/drafts/localDraft';
+import { useIsPickingMedia } from '@/features/media/usePickMedia';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/lib/navigation';
@@ -25,6 +26,7 @@ function selectSaveStatus(state: RootState, draftId: string, isOnline: boolean) 
 export function ComposerTopBar({ draftId, onSend }: { draftId: string; onSend(): void }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isPickingMedia = useIsPickingMedia();
   const saveStatus = useAppSelector((state) => selectSaveStatus(state, draftId, isOnline));
   const isBlankDraft = useAppSelector((state) => {
     const draft = selectDraft(state, draftId);
@@ -43,7 +45,13 @@ export function ComposerTopBar({ draftId, onSend }: { draftId: string; onSend():
         {t(`composer.status.${saveStatus}`)}
       </Text>
       <Button label={t('composer.preview')} variant="text" isCompact isDisabled={isBlankDraft} onPress={openPreview} />
-      <Button label={t('composer.send')} isCompact isDisabled={!isOnline} onPress={onSend} style={styles.send} />
+      <Button
+        label={t('composer.send')}
+        isCompact
+        isDisabled={!isOnline || isPickingMedia}
+        onPress={onSend}
+        style={styles.send}
+      />
     </View>
   );
 }
