@@ -17,6 +17,11 @@ function describeSteps(overrides) {
 it.each([
   ['a paid print', PAID, 'placed paid [preparing] [shipped] [delivered]'],
   ['a pending red envelope', { kind: 'envelope' }, 'placed [paid]'],
+  [
+    'a sent red envelope',
+    { ...PAID, kind: 'envelope', state: 'delivered', deliveredAt: TIME },
+    'placed paid delivered',
+  ],
   ['a timed-out order', TIMED_OUT, 'placed timedOut'],
   ['a late payment', { ...TIMED_OUT, ...REFUNDED }, 'placed timedOut paid refunded'],
   [

@@ -46,6 +46,7 @@ export function getTimelineSteps(order: OrderDetail): TimelineStep[] {
   if (order.failedAt) steps.push({ name: order.failureReason ?? 'declined', time: order.failedAt });
   steps.push({ name: 'paid', time: order.paidAt });
   if (order.kind !== 'envelope') steps.push(...shippingSteps);
+  else if (order.deliveredAt) steps.push({ name: 'delivered', time: order.deliveredAt });
   if (order.refundedAt)
     steps.push({ name: order.refundDestination ? 'refunded' : 'refunding', time: order.refundedAt });
   return OPEN_STATES.includes(order.state) ? steps : steps.filter(({ time }) => time);

@@ -3,6 +3,7 @@ export const goods = {
   postedOnSend: 'Posted once you send your letter',
   postedOn: 'Posted on {{date}}',
   scheduleHint: 'We post it on that day, so allow time for the journey. It can be up to a year ahead.',
+  otherRecipients: 'Someone else',
   gifts: {
     title: 'Add a gift',
     subtitle: 'It goes by post when your letter is delivered',

@@ -3,6 +3,7 @@ export const goods = {
   postedOnSend: '信件发出后即安排寄送',
   postedOn: '将于 {{date}} 寄出',
   scheduleHint: '我们会在这一天安排寄出，请留出运送时间。最多可提前一年。',
+  otherRecipients: '其他人',
   gifts: {
     title: '附上礼物',
     subtitle: '信件送达时，礼物随即寄出',

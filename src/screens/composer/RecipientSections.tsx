@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from '@/components/form/ChoiceRow';
+import { SectionHeading } from '@/components/SectionHeading';
 import type { RecipientSectionProps } from '@/features/composer/recipientSection';
 import { PostalRecipientRow } from '@/features/goods/PostalRecipientRow';
 import { AccountChoices } from '@/features/intimateAccounts/AccountChoices';
@@ -21,6 +22,7 @@ export function RecipientSections(props: RecipientSectionProps) {
       />
       <AccountChoices selectedId={selected?.id} onSelect={onSelect} />
       <FriendRecipients {...props} />
+      <SectionHeading title={t('goods.otherRecipients')} />
       <PostalRecipientRow {...props} />
       <ChoiceRow
         icon="earth-outline"

@@ -2,10 +2,10 @@ import { addYears } from 'date-fns/addYears';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { MAX_GOODS_SCHEDULE_YEARS } from '@/api/generated/limits';
 import { Banner } from '@/components/Banner';
-import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Text } from '@/components/Text';
 import { useDraftField } from '@/features/drafts/hooks';
 import { formatDate } from '@/i18n/format';
@@ -14,6 +14,9 @@ import { spacing } from '@/theme';
 
 import { AddressFields } from './AddressFields';
 import type { AddressForm } from './useAddressForm';
+
+// Keeps the focused field and its error above the bottom bar, which sits on the keyboard.
+const KEYBOARD_CLEARANCE = 130;
 
 interface AddressStepProps {
   draftId: string;
@@ -29,7 +32,11 @@ export function AddressStep({ draftId, form, picture, title, priceLabel }: Addre
   const sendAt = useDraftField(draftId, 'sendAt');
   const latestSendAt = addYears(useNow(), MAX_GOODS_SCHEDULE_YEARS);
   return (
-    <ScrollBody contentContainerStyle={styles.body}>
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}
+    >
       <View style={styles.item}>
         {picture}
         <View style={styles.labels}>
@@ -46,12 +53,12 @@ export function AddressStep({ draftId, form, picture, title, priceLabel }: Addre
         <Banner icon="time-outline" tone="warning" message={t('errors.goods_schedule_too_late')} />
       )}
       <AddressFields form={form} />
-    </ScrollBody>
+    </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: spacing.gutter, paddingTop: spacing.xs },
+  body: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.xs },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   labels: { flex: 1, gap: 2 },
 });

@@ -7,6 +7,8 @@ import { renderWithProviders } from '@test/renderWithProviders';
 
 import { PrintReviewStep } from './PrintReviewStep';
 
+// FlashList measures itself on timers that outlive a test.
+jest.mock('@shopify/flash-list', () => ({ FlashList: ({ ListHeaderComponent }) => ListHeaderComponent }));
 jest.mock('@/features/drafts/pushDrafts', () => ({ syncDraft: () => async () => undefined }));
 
 const PREVIEW = {
