@@ -37,11 +37,15 @@ def select_account_letters(letter_ids: Sequence[UUID]) -> Subquery:
 
 async def lock_affected_accounts(session: AsyncSession, letter_ids: Sequence[UUID]) -> Sequence[UUID]:
     """Lock the accounts that letter_ids affect, in id order, so that concurrent batches cannot deadlock."""
+    # Two statements, because PostgreSQL re-evaluates a locking query's subquery for each row that it waited for.
+    account_ids = set(await session.scalars(select(select_account_letters(letter_ids).c.account_id)))
+    if not account_ids:
+        return []
     statement = (
         select(IntimateAccount.id)
-        .where(IntimateAccount.id.in_(select(select_account_letters(letter_ids).c.account_id)))
+        .where(IntimateAccount.id == any_(create_uuid_array(account_ids)))
         .order_by(IntimateAccount.id)
-        .with_for_update(key_share=True, of=IntimateAccount)
+        .with_for_update(key_share=True)
     )
     return (await session.scalars(statement)).all()
 
