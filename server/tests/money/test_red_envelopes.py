@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.clients import get_error_code
+from tests.support.intimate_accounts import create_account
 from tests.support.letters import create_draft
 from tests.support.money import (
     claim_envelope,
@@ -106,6 +107,43 @@ async def test_recipient_must_be_able_to_claim(lena, kind):
     draft = await create_draft(lena, recipient=Recipient(kind=kind, id=None, name=""))
 
     assert get_error_code(await post_order(lena, create_envelope_item(draft))) == "envelope_recipient_invalid"
+
+
+async def test_account_without_a_holder_takes_no_envelope(lena):
+    draft = await create_draft(lena, recipient=(await create_account(lena)).recipient)
+
+    assert get_error_code(await post_order(lena, create_envelope_item(draft))) == "envelope_recipient_invalid"
+
+
+async def test_holder_of_an_intimate_account_can_claim(environment, lena, outsider):
+    account = await create_account(lena, holder=outsider)
+    order = await send_envelope(environment, lena, None, recipient=account.recipient)
+
+    await claim_envelope(outsider, order)
+
+    assert await get_balance_cents(outsider) == 520
+
+
+async def test_undoing_an_activation_refunds_the_unclaimed_envelope(environment, lena, outsider):
+    account = await create_account(lena, holder=outsider)
+    order = await send_envelope(environment, lena, None, recipient=account.recipient)
+
+    await account.undo_activation(lena)
+
+    assert (await claim_envelope(outsider, order)).status_code == 404
+    await environment.run_worker_tasks()
+    assert await get_balance_cents(lena) == 520
+
+
+async def test_envelope_delivered_to_nobody_is_refunded(environment, clock, lena, outsider):
+    account = await create_account(lena, holder=outsider)
+    await send_envelope(environment, lena, None, recipient=account.recipient, send_at=clock.now() + timedelta(hours=1))
+    await account.undo_activation(lena)
+    clock.advance_by(timedelta(hours=1))
+
+    await environment.run_worker_tasks()
+
+    assert await get_balance_cents(lena) == 520
 
 
 @pytest.mark.parametrize("amount_cents", [0, -1, 20_001, 5.2, "520", True])

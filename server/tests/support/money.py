@@ -57,9 +57,9 @@ async def get_balance_cents(client):
     return (await client.get_json("/wallet"))["balanceCents"]
 
 
-async def send_envelope(environment, sender, recipient, amount_cents=520, **content_options):
+async def send_envelope(environment, sender, to, amount_cents=520, **content_options):
     """Send a letter with a paid envelope, and return the envelope's order."""
-    draft = await create_draft(sender, to=recipient, **content_options)
+    draft = await create_draft(sender, to=to, **content_options)
     order = await create_paid_order(environment, sender, create_envelope_item(draft, amount_cents))
     (await send_draft(sender, draft)).raise_for_status()
     return order

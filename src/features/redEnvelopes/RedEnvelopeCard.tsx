@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getErrorCode } from '@/api/errors';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormatMoney } from '@/features/wallet/useFormatMoney';
@@ -21,10 +22,12 @@ export function RedEnvelopeCard({ envelopeId }: { envelopeId: string }) {
   const { t } = useTranslation();
   const now = useNow();
   const formatMoney = useFormatMoney();
-  const { data: envelope, isLoading } = useRedEnvelope(envelopeId);
+  const { data: envelope, isLoading, error } = useRedEnvelope(envelopeId);
   const { buttonProps, celebration } = useClaim(envelopeId);
   const isSettled = envelope !== undefined && ['exhausted', 'expired', 'refunded'].includes(envelope.state);
   const fallbackStatus = isLoading ? t('common.loading') : t('common.loadFailed');
+  // A later holder of an intimate account receives its letters, but not their envelopes.
+  if (getErrorCode(error) === 'not_found') return null;
 
   return (
     <LinearGradient

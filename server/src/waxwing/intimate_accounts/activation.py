@@ -16,6 +16,7 @@ from waxwing.intimate_accounts.schemas import ActivationCode
 from waxwing.letters import service as letter_service
 from waxwing.letters.models import Letter
 from waxwing.realtime.events import publish_event
+from waxwing.red_envelopes.service import revoke_envelopes
 from waxwing.users.models import User
 
 ACTIVATION_ATTEMPTS_PER_USER = RateLimit("activation_attempts_per_user", max_requests=10, window=timedelta(minutes=15))
@@ -103,7 +104,9 @@ async def undo_activation(session: AsyncSession, owner_id: UUID, account_id: UUI
             sender_id=owner_id, intimate_account_id=account_id, recipient_user_id=account.holder_user_id
         )
     )
-    await letter_service.unassign_recipient(session, received_letter_ids.all())
+    letter_ids = received_letter_ids.all()
+    await letter_service.unassign_recipient(session, letter_ids)
+    await revoke_envelopes(session, letter_ids, now)
     deleted_entry_ids = await session.scalars(
         delete(IntimateEntry)
         .filter_by(account_id=account_id, author_id=account.holder_user_id)

@@ -1,10 +1,10 @@
-"""The life of an envelope before any claim: creation, payment, activation and refund."""
+"""Creation, payment, activation, revocation and refund of envelopes."""
 
 from collections.abc import Collection, Mapping
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, func, insert, select, update
+from sqlalchemy import any_, delete, func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.core.database import create_uuid_array
@@ -132,6 +132,18 @@ async def activate_envelopes(
         .values(state=RedEnvelopeState.ACTIVE, expires_at=expires_at)
         .execution_options(synchronize_session=False)
     )
+
+
+async def revoke_envelopes(session: AsyncSession, letter_ids: Collection[UUID], now: datetime) -> None:
+    """End the claim period of the envelopes in letters that their recipient has lost. Expiry then refunds them."""
+    envelope_ids = select(Order.id).where(Order.letter_id == any_(create_uuid_array(letter_ids)))
+    await session.execute(
+        update(RedEnvelope)
+        .where(RedEnvelope.id.in_(envelope_ids), RedEnvelope.state == RedEnvelopeState.ACTIVE)
+        .values(expires_at=now)
+        .execution_options(synchronize_session=False)
+    )
+    await session.execute(delete(RedEnvelopeClaimant).where(RedEnvelopeClaimant.envelope_id.in_(envelope_ids)))
 
 
 async def refund_envelope(session: AsyncSession, order: Order, now: datetime) -> None:
