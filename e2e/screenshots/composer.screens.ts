@@ -56,7 +56,7 @@ test('Composer', async ({ openApp }) => {
   await getButton(page, 'Add to letter').click();
   await getButton(page, 'Video').click();
   await chooseFromLibrary(page, generateMedia('video'));
-  await getButton(page, 'Play video').scrollIntoViewIfNeeded();
+  await expect(getButton(page, 'Play video')).toBeInViewport();
   await captureScreen(page, 'composer/11-elements');
   await captureSheet('Arrange', '12-arrange');
   await getButton(page, 'Preview').click();

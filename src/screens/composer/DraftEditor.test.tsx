@@ -87,3 +87,12 @@ it('refuses a blank letter at Send', async () => {
 
   expect(screen.getByText('The letter is still blank.')).toBeOnTheScreen();
 });
+
+it('asks for a time after Future me is chosen', async () => {
+  await renderEditor({ recipient: null });
+  await pressSend();
+
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: /Future me/ })));
+
+  expect(screen.getByRole('button', { name: 'Set the time' })).toBeOnTheScreen();
+});
