@@ -37,6 +37,7 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', testMatch: '**/*.benchmark.ts', timeout: 300_000 },
   ],
   webServer: [
     {

@@ -1,8 +1,10 @@
 """Production entry points of the API and worker processes."""
 
 import asyncio
+import gc
 
 import uvicorn
+from fastapi import FastAPI
 from prometheus_client import start_http_server
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
@@ -52,10 +54,11 @@ def start_process() -> AppContext:
     return context
 
 
-def run_api_process(port: int) -> None:
-    app = create_app(start_process())
+def serve_api(app: FastAPI, port: int) -> None:
     app.add_middleware(RequestMonitor)
     process_settings = ProcessSettings()
+    # Without it, each full garbage collection pauses all requests to scan the objects of the imported modules.
+    gc.freeze()
     uvicorn.run(
         app,
         host=process_settings.bind_address,
@@ -69,6 +72,10 @@ def run_api_process(port: int) -> None:
         server_header=False,
         log_config=None,
     )
+
+
+def run_api_process(port: int) -> None:
+    serve_api(create_app(start_process()), port)
 
 
 def run_worker_process() -> None:

@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
 from sqlalchemy import ColumnElement, DateTime, Enum, MetaData, Text, Uuid, cast, literal, make_url
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -46,7 +47,7 @@ class Entity(Base):
 def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
     url = make_url(database_url).set(drivername="postgresql+psycopg")
     # hide_parameters keeps letter text and contact details out of exception messages.
-    return create_async_engine(url, hide_parameters=True, **engine_options)
+    return create_async_engine(url, hide_parameters=True, json_deserializer=from_json, **engine_options)
 
 
 def create_uuid_array(ids: Iterable[UUID]) -> ColumnElement[Any]:

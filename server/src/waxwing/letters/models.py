@@ -55,7 +55,7 @@ class Letter(Entity):
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     recipient_kind: Mapped[RecipientKind | None]
     # The user whose Mailbox receives the letter. For an intimate account, delivery or activation sets it.
-    recipient_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    recipient_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     intimate_account_id: Mapped[UUID | None]
     # The name on the envelope, as the sender chose it. For a user, lists show the current nickname instead.
     recipient_name: Mapped[str] = mapped_column(default="")

@@ -11,12 +11,19 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waxwing.core.pagination import Page, PageRequest, fetch_page
+from waxwing.core.pagination import KeysetQuery, Page, PageRequest
 from waxwing.core.text import remove_control_characters, truncate_characters
 from waxwing.letters.content import MAX_EXCERPT_CHARACTERS
 from waxwing.letters.elements import ELEMENT_ADAPTER, Element, ElementKind
-from waxwing.letters.mailbox import SELECT_MAILBOX_LETTERS, RecipientUser, Sender, summarize_letter
-from waxwing.letters.models import Letter, LetterElement, LetterSearchText, MailboxEntry, OpeningTrigger, RecipientKind
+from waxwing.letters.mailbox import (
+    IS_SEALED,
+    MAILBOX_SORT_COLUMNS,
+    RECIPIENT_USER,
+    SELECT_MAILBOX_SUMMARIES,
+    SENDER,
+    fetch_summary_page,
+)
+from waxwing.letters.models import Letter, LetterElement, LetterSearchText, MailboxEntry, RecipientKind
 from waxwing.letters.schemas import LetterSummary
 from waxwing.letters.search_text import extract_searchable_text, normalize_search_text
 
@@ -29,8 +36,8 @@ def build_term_condition(user_id: UUID, term: str) -> ColumnElement[bool]:
     """Return whether term is in the other person's name, or in the text of a letter that is not sealed."""
     names = func.concat_ws(
         " ",
-        case((Sender.id != user_id, Sender.nickname)),
-        case((RecipientUser.id != user_id, RecipientUser.nickname)),
+        case((SENDER.c.id != user_id, SENDER.c.nickname)),
+        case((RECIPIENT_USER.c.id != user_id, RECIPIENT_USER.c.nickname)),
         case(
             (
                 and_(MailboxEntry.is_sent, Letter.recipient_kind.not_in([RecipientKind.FRIEND, RecipientKind.SELF])),
@@ -40,9 +47,8 @@ def build_term_condition(user_id: UUID, term: str) -> ColumnElement[bool]:
     )
     # As a subquery, the term is normalized once and not for each row, also in a prepared statement's generic plan.
     normalized_term = select(normalize_search_text(term)).scalar_subquery()
-    is_readable = or_(~MailboxEntry.is_unread, Letter.trigger == OpeningTrigger.NONE)
     return or_(
-        and_(is_readable, func.strpos(LetterSearchText.normalized_text, normalized_term) > 0),
+        and_(~IS_SEALED, func.strpos(LetterSearchText.normalized_text, normalized_term) > 0),
         func.strpos(normalize_search_text(names), normalized_term) > 0,
     )
 
@@ -77,13 +83,12 @@ async def search_mailbox(session: AsyncSession, user_id: UUID, query: str, page:
     terms = remove_control_characters(query).split()[:MAX_TERM_COUNT]
     if not terms:
         return Page(items=[], next_cursor=None)
-    statement = SELECT_MAILBOX_LETTERS.outerjoin(LetterSearchText, LetterSearchText.letter_id == Letter.id).where(
-        MailboxEntry.user_id == user_id, *(build_term_condition(user_id, term) for term in terms)
+    statement = SELECT_MAILBOX_SUMMARIES.outerjoin(LetterSearchText, LetterSearchText.letter_id == Letter.id).where(
+        *(build_term_condition(user_id, term) for term in terms)
     )
-    rows, next_cursor = await fetch_page(session, statement, [MailboxEntry.delivered_at, MailboxEntry.letter_id], page)
-    items = [summarize_letter(row.Letter, row.sender, row.recipient_user, row.MailboxEntry) for row in rows]
-    readable_items = [item for item in items if item.excerpt is not None]
+    results = await fetch_summary_page(session, KeysetQuery(statement, MAILBOX_SORT_COLUMNS), user_id, page)
+    readable_items = [item for item in results.items if item.excerpt is not None]
     texts = await load_searchable_texts(session, [item.id for item in readable_items])
     for item in readable_items:
         item.excerpt = create_snippet(texts[item.id], terms) or item.excerpt
-    return Page(items=items, next_cursor=next_cursor)
+    return results

@@ -359,6 +359,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_letters_due", "letters", ["send_at"], unique=False, postgresql_where=sa.text("state = 'scheduled'")
     )
+    op.create_index(op.f("ix_letters_recipient_user_id"), "letters", ["recipient_user_id"], unique=False)
     op.create_index(
         "ix_letters_scheduled",
         "letters",
