@@ -61,7 +61,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} color={content} />
       )}
-      <Text variant="button" color={content} align="center" style={styles.label}>
+      <Text
+        variant="button"
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={isCompact ? 1.4 : 2}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

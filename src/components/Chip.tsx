@@ -48,13 +48,14 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     minHeight: 34,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.outlineVariant,

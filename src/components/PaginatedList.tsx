@@ -8,6 +8,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { spacing } from '@/theme';
 
 import { Button } from './Button';
+import { ListSkeleton } from './feedback/ListSkeleton';
 import { LoadingState } from './feedback/LoadingState';
 import { QueryFallback, type QueryStatus } from './feedback/QueryFallback';
 import { ScrollBody } from './layout/ScrollBody';
@@ -61,7 +62,7 @@ export function PaginatedList<Item extends { id: string }>({
     return (
       <ScrollBody refreshControl={refreshControl}>
         {header}
-        {query.data ? emptyState : <QueryFallback query={query} />}
+        {query.data ? emptyState : <QueryFallback query={query} loadingState={<ListSkeleton />} />}
       </ScrollBody>
     );
   }

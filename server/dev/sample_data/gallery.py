@@ -13,6 +13,7 @@ from dev.factories import (
     create_text_element,
 )
 from dev.sample_data import gallery_texts as texts
+from dev.sample_data.markup import create_rich_text_element
 from dev.sample_data.media import Scene, create_handwriting_element, create_photo_element
 from dev.sample_data.people import SamplePeople
 from waxwing.gallery.models import Comment, Follow, GalleryPost, PostLike
@@ -30,6 +31,11 @@ from waxwing.moderation.schemas import ReportInput
 from waxwing.users.models import Role, User
 
 GALLERY_RECIPIENT = Recipient(kind=RecipientKind.OPEN, id=None, name="")
+
+
+def create_titled_text(text: str) -> Element:
+    """Return a text element whose first line is a heading."""
+    return create_rich_text_element(*f"# {text}".splitlines())
 
 
 async def create_open_post(
@@ -57,7 +63,7 @@ async def seed_gallery(environment: DevEnvironment, people: SamplePeople) -> Non
     """Robin is the test moderator. Rex has written what is in the moderation queue."""
     now = environment.clock.now()
     ferry_elements: list[Element] = [
-        create_text_element(texts.FERRY_LETTER),
+        create_titled_text(texts.FERRY_LETTER),
         await create_photo_element(environment, people.amara.id, Scene.NIGHT, "The same crossing, with a ticket"),
         await create_handwriting_element(environment, people.amara.id, "— Amara"),
     ]
@@ -69,7 +75,7 @@ async def seed_gallery(environment: DevEnvironment, people: SamplePeople) -> Non
 
         async def publish_text(author: User, text: str, stamp: Stamp, paper: Paper, age_hours: int) -> GalleryPost:
             sent_at = now - timedelta(hours=age_hours)
-            return await create_open_post(session, author, [create_text_element(text)], stamp, paper, sent_at)
+            return await create_open_post(session, author, [create_titled_text(text)], stamp, paper, sent_at)
 
         ferry_post = await create_open_post(
             session, people.amara, ferry_elements, Stamp.MOON, Paper.AIRMAIL, now - timedelta(days=2)

@@ -67,7 +67,7 @@ async def seed_partner_account(environment: DevEnvironment, people: SamplePeople
             "From the night shift\nEveryone here is finally asleep. I keep saving things up to tell you at breakfast."
         )
         recipient = Recipient(kind=RecipientKind.INTIMATE_ACCOUNT, id=account.id, name=lena.nickname)
-        content = create_draft_content(recipient, [create_text_element(text), photo], stamp=Stamp.MOON)
+        content = create_draft_content(recipient, [create_text_element(text), photo], stamp=Stamp.LANTERN)
         letter = await create_sent_letter(session, sam.id, content, now - DAY)
         await mark_opened(session, lena.id, letter.id, now - DAY)
         for _ in range(3):

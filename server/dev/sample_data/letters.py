@@ -62,7 +62,7 @@ async def seed_unread_letters(environment: DevEnvironment, people: SamplePeople)
             "you can see the *actual sea*.",
         ),
         await media.create_photo_element(environment, people.sam.id, Scene.SEA, "The view (leaning required)"),
-        create_text("There’s a sofa with your name on it. Come in March, and bring the good tea.", "Sam"),
+        create_text("I measured, and the cot fits under the window. We get the keys in March.", "Sam"),
         create_sticker(Sticker.HOUSE),
     ]
     content = create_draft_content(

@@ -36,7 +36,7 @@ async def seed_money(environment: DevEnvironment, people: SamplePeople) -> None:
 
         sent_at = now - timedelta(days=52, hours=9)
         text = "Happy birthday, kiddo\nBuy the good boots, not the cheap ones."
-        letter = await send_opened_letter(session, people.dad, lena, text, sent_at)
+        letter = await send_opened_letter(session, people.dad, lena, text, Stamp.TRAIN, sent_at)
         envelope_id = await add_envelope(session, letter, 12_000, "For the boots", sent_at)
         await claim_envelope(session, lena, envelope_id, sent_at + CLAIM_DELAY)
 
@@ -49,13 +49,13 @@ async def seed_money(environment: DevEnvironment, people: SamplePeople) -> None:
 
         sent_at = now - timedelta(days=28, hours=7)
         text = "I lost the bet\nYou were right about the ferry. One coffee, as agreed."
-        letter = await send_opened_letter(session, lena, people.jonas, text, sent_at)
+        letter = await send_opened_letter(session, lena, people.jonas, text, Stamp.WHALE, sent_at)
         envelope_id = await add_envelope(session, letter, 888, "One coffee", sent_at)
         await expire_envelope(session, await lock_envelope(session, envelope_id), sent_at + ENVELOPE_TTL)
 
         sent_at = now - timedelta(days=22, hours=11)
         text = "My half of the tree\nIt leans, but so do we."
-        letter = await send_opened_letter(session, people.sam, lena, text, sent_at)
+        letter = await send_opened_letter(session, people.sam, lena, text, Stamp.WAXWING, sent_at)
         envelope_id = await add_envelope(session, letter, 1752, "Merry everything", sent_at)
         await claim_envelope(session, lena, envelope_id, sent_at + CLAIM_DELAY)
 
@@ -63,8 +63,10 @@ async def seed_money(environment: DevEnvironment, people: SamplePeople) -> None:
             await add_envelope(session, newest_letter, 520, "For dumplings", newest_letter.delivered_at)
 
 
-async def send_opened_letter(session: AsyncSession, sender: User, recipient: User, text: str, now: datetime) -> Letter:
-    content = create_draft_content(create_friend_recipient(recipient), [create_text_element(text)], stamp=Stamp.WAXWING)
+async def send_opened_letter(
+    session: AsyncSession, sender: User, recipient: User, text: str, stamp: Stamp, now: datetime
+) -> Letter:
+    content = create_draft_content(create_friend_recipient(recipient), [create_text_element(text)], stamp=stamp)
     letter = await create_sent_letter(session, sender.id, content, now)
     await mark_opened(session, recipient.id, letter.id, now + CLAIM_DELAY)
     return letter

@@ -59,6 +59,7 @@ export function MessageBar({ label, sendLabel, onSend, onDirtyChange, inputRef }
           ref={inputRef}
           multiline
           isLabelHidden
+          maxFontSizeMultiplier={1.3}
           label={label}
           placeholder={label}
           value={text}

@@ -15,7 +15,7 @@ export function PageTitle({ title, subtitle, actions }: PageTitleProps) {
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
-        <Text role="heading" variant="display" color="primary" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="display" color="primary">
           {title}
         </Text>
         {subtitle ? (

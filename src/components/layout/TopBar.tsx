@@ -26,7 +26,7 @@ export function TopBar({ title, isModal, onBack = goBack, actions }: TopBarProps
       />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="label" numberOfLines={1}>
+          <Text role="heading" variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
         ) : null}

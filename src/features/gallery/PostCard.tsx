@@ -59,7 +59,7 @@ export function PostCard({ post, now, isAuthorHidden }: PostCardProps) {
           onPress={linkedAuthor ? () => openAuthor(linkedAuthor.id) : openPost}
           style={styles.byline}
         >
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {byline.filter(Boolean).join(' · ')}
           </Text>
         </Touchable>

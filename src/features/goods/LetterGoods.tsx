@@ -36,11 +36,13 @@ function GiftCard({ gift }: { gift: GiftSummary }) {
     <View style={styles.card}>
       <MediaImage mediaKey={gift.imageMediaKey} variant="thumbnail" style={styles.picture} />
       <View style={styles.labels}>
-        <Text variant="overline" color="tertiary">
+        <Text variant="overline" color="tertiary" maxFontSizeMultiplier={1.3}>
           {t('goods.letter.giftByPost')}
         </Text>
-        <Text variant="heading">{getGiftName(gift, i18n.language)}</Text>
-        <Text variant="caption" color="onSurfaceVariant">
+        <Text variant="heading" maxFontSizeMultiplier={1.5}>
+          {getGiftName(gift, i18n.language)}
+        </Text>
+        <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
           {getGiftDescription(gift, i18n.language)}
         </Text>
       </View>

@@ -38,6 +38,8 @@ describe('getExcerpt', () => {
     ['skips a salutation', {}, 'The plum tree flowered.'],
     ['skips a Chinese salutation', { title: '亲爱的莉娜：', excerpt: '亲爱的莉娜： 梅花开了。' }, '梅花开了。'],
     ['keeps a salutation that is the whole text', { excerpt: 'Dear Lena,' }, 'Dear Lena,'],
+    ['separates a heading', { title: 'Good news', excerpt: 'Good news We got it.' }, 'Good news · We got it.'],
+    ['joins two sentences', { title: 'Hello!', excerpt: 'Hello! We got it.' }, 'Hello! We got it.'],
     ['describes a sealed letter', { title: null, excerpt: null }, 'Sealed until you open it'],
     ['describes a letter without text', { excerpt: '', elementKinds: ['handwriting'] }, 'A handwritten letter'],
   ])('%s', (_name, overrides, expectedExcerpt) => {

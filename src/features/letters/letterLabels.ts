@@ -2,14 +2,17 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { t } from 'i18next';
 
+import { MAX_TITLE_CHARACTERS } from '@/api/generated/limits';
 import type { LetterSummary } from '@/api/generated/types.gen';
 import { getDisplayName } from '@/features/profile/displayName';
 import { formatDate } from '@/i18n/format';
+import { countCharacters } from '@/lib/text';
 
 const DAYS_PER_YEAR = 365.25;
 const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
 // A short first line that ends as a greeting does: "Dear Lena," or "亲爱的莉娜：".
 const SALUTATION_PATTERN = /^.{1,30}[,，:：]$/u;
+const FINAL_PUNCTUATION_PATTERN = /[.,:;!?…”。，：；！？]$/u;
 
 function getPastSelfName({ sentAt, deliveredAt }: LetterSummary): string {
   const dayCount = differenceInCalendarDays(deliveredAt ?? sentAt, sentAt);
@@ -51,8 +54,12 @@ export function getLetterHeading(letter: LetterSummary): string {
 export function getExcerpt({ title, excerpt, elementKinds }: LetterSummary): string {
   if (excerpt === null) return t('letter.sealed');
   if (excerpt === '') return t(`letter.withoutText.${elementKinds.find((kind) => kind !== 'text') ?? 'text'}`);
-  const hasSalutation = title !== null && SALUTATION_PATTERN.test(title) && excerpt.startsWith(`${title} `);
-  return hasSalutation ? excerpt.slice(title.length + 1) : excerpt;
+  if (title === null || !excerpt.startsWith(`${title} `)) return excerpt;
+  const laterLines = excerpt.slice(title.length + 1);
+  if (SALUTATION_PATTERN.test(title)) return laterLines;
+  // The excerpt joins lines with spaces, so a heading would run into the next sentence.
+  const isHeading = countCharacters(title) < MAX_TITLE_CHARACTERS && !FINAL_PUNCTUATION_PATTERN.test(title);
+  return isHeading ? `${title} · ${laterLines}` : excerpt;
 }
 
 /** Returns `Arrived today at 9:12`, or the date of an earlier day. */

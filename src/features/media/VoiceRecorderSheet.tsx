@@ -85,7 +85,7 @@ export function VoiceRecorderSheet({ maxSeconds, onSave, onClose }: VoiceRecorde
         />
       )}
       <View>
-        <Text role="timer" variant="numeral" align="center" maxFontSizeMultiplier={1.2} style={styles.time}>
+        <Text role="timer" variant="numeral" align="center" style={styles.time}>
           {formatMinutesAndSeconds(isRecording ? Math.floor(state.seconds) : 0)}
         </Text>
         <Text variant="caption" color="onSurfaceVariant" align="center">

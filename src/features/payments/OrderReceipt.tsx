@@ -34,9 +34,7 @@ export function OrderReceipt({ order }: { order: OrderDetail }) {
         <Text color="onSurfaceVariant" style={styles.labels}>
           {t('money.payment.total')}
         </Text>
-        <Text variant="display" maxFontSizeMultiplier={1.4}>
-          {formatMoney(order.amountCents)}
-        </Text>
+        <Text variant="display">{formatMoney(order.amountCents)}</Text>
       </View>
     </View>
   );

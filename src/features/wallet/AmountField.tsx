@@ -8,6 +8,8 @@ import { fonts, spacing } from '@/theme';
 
 import { useFormatMoney } from './useFormatMoney';
 
+const MAX_FONT_SCALE = 1.4;
+
 interface AmountFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
@@ -24,9 +26,16 @@ export function AmountField<Values extends FieldValues, Output>(props: AmountFie
       label={t('money.amount.label')}
       placeholder="0.00"
       inputMode="decimal"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={styles.input}
       leading={
-        <Text aria-hidden variant="title" color="onSurfaceVariant" style={styles.symbol}>
+        <Text
+          aria-hidden
+          variant="title"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.symbol}
+        >
           {currencySymbol}
         </Text>
       }

@@ -21,7 +21,7 @@ export function WalletCard({ opensWallet }: { opensWallet?: boolean }) {
       <Text variant="overline" style={styles.label}>
         {opensWallet ? t('money.wallet.title') : t('money.wallet.balance')}
       </Text>
-      <Text variant="display" maxFontSizeMultiplier={1.4} style={styles.text}>
+      <Text variant="display" style={styles.text}>
         {balanceCents === undefined ? '–' : formatMoney(balanceCents)}
       </Text>
     </>

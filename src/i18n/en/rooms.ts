@@ -1,5 +1,6 @@
 export const rooms = {
   title: 'Message rooms',
+  subtitle: 'Talk with the friends you walk with',
   open: 'Message room',
   openWithUnread: 'Message room, {{unread}} unread',
   unread: '{{unread}} unread',

@@ -4,7 +4,7 @@ export const composer = {
   preview: '预览',
   send: '寄出',
   status: {
-    new: '新的一封信',
+    new: '新信件',
     saved: '草稿已保存',
     savedOnPhone: '已存在本机',
     notSaved: '尚未保存',
@@ -66,7 +66,7 @@ export const composer = {
     label: '拆信方式：{{name}}',
     names: { tapSeal: '火漆封印', animation: '飞鸟送信', music: '八音盒', none: '直接展开' },
     hints: {
-      tapSeal: '对方轻按火漆，封印裂开。',
+      tapSeal: '对方轻点火漆，封印裂开。',
       animation: '太平鸟衔着信，穿过落花而来。',
       music: '开始读信时，旋律轻轻响起。',
       none: '不加仪式，信箱里会显示开头几句。',
@@ -99,7 +99,7 @@ export const composer = {
     cancel: '先存为草稿',
     sentTitle: '已封好寄出',
     scheduledTitle: '已封好，静候送达',
-    sentTo: '信已经在{{name}}的信箱里了。',
+    sentTo: '信已经在 {{name}} 的信箱里了。',
     sentToSelf: '信已经在你的信箱里了。',
     sent: '你的信箱里留有一份。',
     scheduled: '我们会妥善保管到 {{time}}。',

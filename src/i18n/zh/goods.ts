@@ -39,7 +39,7 @@ export const goods = {
     previewTitle: '打印预览',
     pageCount_other: '共 {{count}} 页，A5 彩印',
     pageLabel: '打印稿第 {{pageNumber}} 页',
-    note: '表情符号会印成线条图案。开信效果和红包只在应用内显示。寄出前所做的修改也会一并打印。',
+    note: '表情符号会印成线条图案。拆信效果和红包只在应用内显示。寄出前所做的修改也会一并打印。',
     recordings: '纸上无法播放语音和视频，我们会印上可播放的二维码。任何人扫码都能看到这封信。',
     unprintable: '以下字符无法打印，将显示为方框：{{characters}}',
     tooLong: '最多可打印 {{limit}} 页，这封信已超出。请缩短，或分成两封。',

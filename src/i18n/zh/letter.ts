@@ -18,9 +18,9 @@ export const letter = {
   },
   arrivedToday: '今天 {{time}} 送达',
   arrivedYesterday: '昨天 {{time}} 送达',
-  arrivedOn: '{{date}}送达',
+  arrivedOn: '{{date}} 送达',
   arrivesOn: '{{date}} 送达',
-  writtenOn: '写于{{date}}',
+  writtenOn: '写于 {{date}}',
   openedOn: '{{date}} 已拆开',
   notOpened: '已送达，尚未拆开',
   countdown: {

@@ -7,7 +7,7 @@ export const moderation = {
   reportTitles: {
     post: '举报这封信',
     comment: '举报这条评论',
-    worry: '举报这条心事',
+    worry: '举报这个烦恼',
     answer: '举报这条回答',
     letter: '举报这封信',
     roomMessage: '举报这条消息',
@@ -34,7 +34,7 @@ export const moderation = {
   appeal: '申请复核',
 
   title: '管理',
-  subtitle: '让「发现」保持友善',
+  subtitle: '让“发现”保持友善',
   filters: { open: '待处理', decided: '已处理', suspended: '已禁言' },
   emptyTitles: { open: '没有待处理的举报', decided: '还没有处理记录', suspended: '没有人被禁言' },
   emptyMessages: {
@@ -45,7 +45,7 @@ export const moderation = {
   targetTypes: {
     post: '帖子',
     comment: '评论',
-    worry: '心事',
+    worry: '烦恼',
     answer: '回答',
     letter: '私人信件',
     roomMessage: '留言室消息',
@@ -62,7 +62,7 @@ export const moderation = {
   restore: '恢复',
   restored: '已恢复',
   removeTitle: '移除这条内容？',
-  removeMessage: '读者将不再看到它。你可以在「已处理」中恢复。',
+  removeMessage: '读者将不再看到它。你可以在“已处理”中恢复。',
   removed: '已移除',
   suspend: '禁言',
   suspendTitle: '禁言这位作者？',
@@ -86,9 +86,9 @@ export const moderation = {
     sourceHint: '书籍、档案馆或家庭相册',
     text: '正文',
     stamp: '邮票',
-    submit: '添加到「发现」',
-    added: '已添加到「发现」',
-    withdrawMessage: '它将连同点赞和评论一起永久离开「发现」。',
+    submit: '添加到“发现”',
+    added: '已添加到“发现”',
+    withdrawMessage: '它将连同喜欢和评论一起永久离开“发现”。',
   },
 };
 

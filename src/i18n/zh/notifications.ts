@@ -16,7 +16,7 @@ export const notifications = {
     people: { title: '亲友', hint: '好友请求和亲密账户' },
     money: { title: '钱款与订单', hint: '红包、退款和物流' },
     community: { title: '发现与青鸟', hint: '评论、回答和感谢' },
-    rooms: { title: '聊天室', hint: '一起走路的朋友发来的新消息' },
+    rooms: { title: '留言室', hint: '一起走路的朋友发来的新消息' },
   },
 };
 

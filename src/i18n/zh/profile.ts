@@ -9,7 +9,7 @@ export const profile = {
   settings: '设置',
   publicId: 'ID {{id}}',
   showQrCode: '显示我的二维码',
-  writtenCount: '写出',
+  writtenCount: '寄出',
   receivedCount: '收到',
   friendCount_other: '好友',
 };

@@ -1,5 +1,6 @@
 export const rooms = {
   title: '留言室',
+  subtitle: '和一起走路的好友聊聊',
   open: '留言室',
   openWithUnread: '留言室，{{unread}} 条未读',
   unread: '{{unread}} 条未读',

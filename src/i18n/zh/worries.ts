@@ -10,7 +10,7 @@ export const worries = {
     latest: '如果你有心事，可以做第一个。',
     mine: '你发布或回答过的烦恼都会留在这里。',
   },
-  someone: '有人',
+  someone: '匿名',
   yours: '你的烦恼',
   author: '作者',
   authorYou: '作者（你）',

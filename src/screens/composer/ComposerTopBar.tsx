@@ -41,7 +41,13 @@ export function ComposerTopBar({ draftId, onSend }: { draftId: string; onSend():
   return (
     <View style={styles.bar}>
       <IconButton icon="close" label={t('common.close')} onPress={goBack} />
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={2} style={styles.status}>
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.status}
+      >
         {t(`composer.status.${saveStatus}`)}
       </Text>
       <Button label={t('composer.preview')} variant="text" isCompact isDisabled={isBlankDraft} onPress={openPreview} />

@@ -42,7 +42,7 @@ export function NextDayCard({ occurrence: { day, date, dayCount }, now, onOpenMe
           </Text>
         ) : (
           <View accessible>
-            <Text variant="numeral" color="tertiary" align="center" maxFontSizeMultiplier={1.2} style={styles.count}>
+            <Text variant="numeral" color="tertiary" align="center" style={styles.count}>
               {formatNumber(dayCount)}
             </Text>
             <Text variant="caption" color="onSurfaceVariant" align="center" style={styles.unit}>

@@ -36,7 +36,7 @@ export function AccountHeader({ account, now }: { account: IntimateAccountDetail
         <Text variant="overline" color="onSurfaceVariant">
           {describeKind(account)}
         </Text>
-        <Text role="heading" variant="display" color="primary" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="display" color="primary">
           {account.name}
         </Text>
         <Text variant="caption" color="onSurfaceVariant">

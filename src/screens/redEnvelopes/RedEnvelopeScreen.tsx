@@ -40,7 +40,7 @@ export function RedEnvelopeScreen() {
             <RedEnvelopeArtwork width={150} greeting={getGreeting(envelope)} />
             <View style={styles.labels}>
               {shownCents ? (
-                <Text variant="numeral" color="tertiary" maxFontSizeMultiplier={1.2}>
+                <Text variant="numeral" color="tertiary">
                   {formatMoney(shownCents)}
                 </Text>
               ) : null}

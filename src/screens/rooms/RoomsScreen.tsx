@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { PageTitle } from '@/components/layout/PageTitle';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { PaginatedList } from '@/components/PaginatedList';
@@ -20,12 +21,10 @@ export function RoomsScreen() {
   const rooms = useRooms();
   return (
     <Screen>
-      <TopBar
-        title={t('rooms.title')}
-        actions={<IconButton icon="add" label={t('rooms.create')} onPress={openNewRoom} />}
-      />
+      <TopBar actions={<IconButton icon="add" label={t('rooms.create')} onPress={openNewRoom} />} />
       <PaginatedList
         query={rooms}
+        header={<PageTitle title={t('rooms.title')} subtitle={t('rooms.subtitle')} />}
         renderItem={(room) => <RoomRow room={room} now={now} />}
         emptyState={
           <EmptyState

@@ -18,7 +18,7 @@ export function StepExplanation({ title }: { title: string }) {
   return (
     <View style={styles.explanation}>
       <WalkArtwork />
-      <Text role="heading" variant="display" color="primary" maxFontSizeMultiplier={1.4}>
+      <Text role="heading" variant="display" color="primary">
         {title}
       </Text>
       {POINTS.map(({ key, icon }) => (

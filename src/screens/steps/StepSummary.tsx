@@ -21,7 +21,7 @@ export function StepSummary({ reading, onRetry }: { reading: GrantedStepReading;
   return (
     <View style={styles.summary}>
       <SectionHeading title={t('common.today')} />
-      <Text variant="numeral" color="primary" maxFontSizeMultiplier={1.2} style={styles.count}>
+      <Text variant="numeral" color="primary" style={styles.count}>
         {formatNumber(getTodayStepCount(reading))}
       </Text>
       <Text variant="caption" color="onSurfaceVariant">

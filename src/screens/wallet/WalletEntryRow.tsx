@@ -49,7 +49,7 @@ export function WalletEntryRow({ entry, now }: { entry: WalletEntry; now: Date }
         )
       }
       trailing={
-        <Text variant="heading" color={isCredit ? 'success' : 'onSurface'}>
+        <Text variant="heading" color={isCredit ? 'success' : 'onSurface'} maxFontSizeMultiplier={1.3}>
           {`${isCredit ? '+' : '−'}${formatMoney(Math.abs(amountCents))}`}
         </Text>
       }

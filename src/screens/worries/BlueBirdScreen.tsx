@@ -35,7 +35,7 @@ export function BlueBirdScreen() {
     <>
       <View style={styles.hero}>
         <View style={styles.labels}>
-          <Text role="heading" variant="display" color="primary" maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="display" color="primary">
             {t('worries.title')}
           </Text>
           <Text color="onSurfaceVariant">{t('worries.subtitle')}</Text>

@@ -29,7 +29,7 @@ from waxwing.users.posting import check_public_posting
 
 LETTER_PUBLISHED_TEXT = LocalizedText(
     en="{name} shared a letter to you in Explore. You can take it down.",
-    zh="{name}把写给你的一封信分享到了「发现」。你可以将它撤下。",
+    zh="{name} 把写给你的一封信分享到了“发现”。你可以将它撤下。",
 )
 
 

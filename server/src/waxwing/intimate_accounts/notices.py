@@ -13,7 +13,7 @@ from waxwing.users.models import User
 INTIMATE_ACCOUNTS_TOPIC = "intimateAccounts"
 
 ACCOUNT_ACTIVATED = LocalizedText(
-    en="{nickname} activated your intimate account “{name}”", zh="{nickname} 激活了你为「{name}」建立的亲密账户"
+    en="{nickname} activated your intimate account “{name}”", zh="{nickname} 激活了你为“{name}”建立的亲密账户"
 )
 ENTRY_ADDED = LocalizedText(en="{nickname} added something to your timeline", zh="{nickname} 在你们的时间线上添了一笔")
 HEART_RECEIVED = LocalizedText(en="{nickname} sent you a heart", zh="{nickname} 送了你一颗心")

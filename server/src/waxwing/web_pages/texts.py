@@ -2,8 +2,8 @@ from waxwing.core.text import LocalizedText
 
 PAGE_TEXTS = {
     "letter_from": LocalizedText(en="A letter from {name}", zh="{name} 的来信"),
-    "tap_seal": LocalizedText(en="Tap the seal to open", zh="轻点火漆印，拆开信封"),
-    "break_seal": LocalizedText(en="Break the seal", zh="拆开火漆印"),
+    "tap_seal": LocalizedText(en="Tap the seal to open", zh="轻点火漆，拆开这封信"),
+    "break_seal": LocalizedText(en="Break the seal", zh="拆开火漆"),
     "photo": LocalizedText(en="Photo", zh="照片"),
     "handwriting": LocalizedText(en="Handwriting", zh="手写字迹"),
     "voice_note": LocalizedText(en="Voice note", zh="语音"),
@@ -44,5 +44,5 @@ PAGE_TEXTS = {
     "worries": LocalizedText(en="Your worries", zh="我的烦恼"),
     "answers": LocalizedText(en="Your answers", zh="我的回答"),
     "received_answers": LocalizedText(en="Answers to your worries", zh="我收到的回答"),
-    "room_messages": LocalizedText(en="Your room messages", zh="我的聊天室消息"),
+    "room_messages": LocalizedText(en="Your room messages", zh="我的留言室消息"),
 }
