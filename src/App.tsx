@@ -13,6 +13,7 @@ import { restorePreferences } from '@/features/preferences/preferencesSlice';
 import { selectSession } from '@/features/session/sessionSlice';
 import { expireSession, restoreSession } from '@/features/session/sessionThunks';
 import { initializeI18n } from '@/i18n';
+import { reportError } from '@/services/crashReporting';
 import { type DeviceAdapters, DeviceAdaptersContext } from '@/services/DeviceAdaptersContext';
 import { createStore } from '@/store';
 
@@ -31,7 +32,11 @@ export function createApp(apiUrl: string, adapters: DeviceAdapters): ComponentTy
     onUnauthorized: () => void store.dispatch(expireSession()),
   });
   void SplashScreen.preventAutoHideAsync();
-  void store.dispatch(restorePreferences()).then(() => store.dispatch(restoreSession()));
+  // Unreadable preferences must not hold the splash screen.
+  void store
+    .dispatch(restorePreferences())
+    .catch(reportError)
+    .then(() => store.dispatch(restoreSession()));
 
   return function App() {
     return (

@@ -85,7 +85,7 @@ export function ContactForm({ initialContact, onCodeSent }: ContactFormProps) {
           kind === 'phone' && <CallingCodeButton countryCode={region} onChange={(code) => setValue('region', code)} />
         }
         returnKeyType="send"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={() => !requestCode.isPending && void submitForm()}
         {...INPUT_PROPS[kind]}
       />
       {canRetry && <Banner tone="warning" icon="cloud-offline-outline" message={describeError(requestCode.error)} />}

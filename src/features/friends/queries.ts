@@ -14,7 +14,7 @@ import {
 import { CURSOR_PAGINATION, PERSISTED } from '@/api/queryClient';
 
 const FRIENDSHIP_TAGS = ['friends', 'profile', 'steps'];
-const BLOCK_TAGS = [...FRIENDSHIP_TAGS, 'gallery', 'rooms', 'intimateAccounts'];
+const BLOCK_TAGS = [...FRIENDSHIP_TAGS, 'gallery', 'rooms', 'worries', 'intimateAccounts'];
 
 export function useFriends() {
   return useInfiniteQuery({

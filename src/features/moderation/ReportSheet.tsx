@@ -8,6 +8,7 @@ import { MAX_SHORT_TEXT_CHARACTERS } from '@/api/generated/limits';
 import type { ReportReason, ReportTargetType } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
 import { useToast } from '@/components/feedback/ToastProvider';
+import { useDiscardPrompt } from '@/components/feedback/useDiscardPrompt';
 import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/textSchema';
 import { BottomSheet } from '@/components/layout/BottomSheet';
@@ -30,10 +31,18 @@ export interface ReportTarget {
 export function ReportSheet({ targetType, targetId, onClose }: ReportTarget & { onClose(): void }) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const promptDiscard = useDiscardPrompt();
   const isOnline = useIsOnline();
   const createReport = useCreateReport();
   const [reason, setReason] = useState<ReportReason>();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(detailsSchema), defaultValues: { details: '' } });
+  const { control, getValues, handleSubmit } = useForm({
+    resolver: zodResolver(detailsSchema),
+    defaultValues: { details: '' },
+  });
+
+  const requestClose = async () => {
+    if (getValues('details').trim() === '' || (await promptDiscard())) onClose();
+  };
 
   const onSuccess = () => {
     showToast(t('moderation.reportSent'));
@@ -51,7 +60,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportTarget & { 
   );
 
   return (
-    <BottomSheet title={t(`moderation.reportTitles.${targetType}`)} onClose={onClose} footer={sendButton}>
+    <BottomSheet title={t(`moderation.reportTitles.${targetType}`)} onClose={requestClose} footer={sendButton}>
       <Text color="onSurfaceVariant">
         {targetType === 'letter' ? t('moderation.reportLetterMessage') : t('moderation.reportMessage')}
       </Text>

@@ -26,5 +26,7 @@ export function useUpdateProfile() {
   return useMutation({
     ...updateProfileMutation(),
     onSuccess: (profile) => queryClient.setQueryData(getProfileQueryKey(), profile),
+    // These show the user's own nickname and avatar.
+    meta: { invalidates: ['gallery', 'rooms', 'steps', 'worries'] },
   });
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { parseISO } from 'date-fns/parseISO';
 import { t as translate } from 'i18next';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,11 +10,11 @@ import { z } from 'zod';
 import { MAX_DAY_YEAR, MAX_TITLE_CHARACTERS, MIN_DAY_YEAR } from '@/api/generated/limits';
 import type { DayRepeat, ImportantDayDetail, Recipient } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
-import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { FormTextField } from '@/components/form/FormTextField';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { createTextSchema } from '@/components/form/textSchema';
+import { useFormExit } from '@/components/form/useFormExit';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ListRow } from '@/components/ListRow';
@@ -24,7 +24,6 @@ import { findExactLunarDate, getNextLunarDate, getOccurrenceDate } from '@/featu
 import { useSaveImportantDay } from '@/features/days/queries';
 import { useOfferNotifications } from '@/features/notifications/useOfferNotifications';
 import { toCalendarDate } from '@/lib/calendarDate';
-import { goBack } from '@/lib/navigation';
 import { useNow } from '@/services/clock';
 import { useDeviceAdapters } from '@/services/DeviceAdaptersContext';
 import { spacing } from '@/theme';
@@ -65,10 +64,7 @@ export function DayForm({ day: { id, ...defaultValues } }: { day: ImportantDayDe
     name: ['date', 'isLunar', 'repeat', 'leadDays', 'recipient'],
   });
 
-  useConfirmDiscard(formState.isDirty && !saveDay.isSuccess);
-  useEffect(() => {
-    if (saveDay.isSuccess) goBack();
-  }, [saveDay.isSuccess]);
+  useFormExit({ isDirty: formState.isDirty, isSaved: saveDay.isSuccess });
 
   const submitForm = handleSubmit((body) =>
     saveDay.mutate({ path: { day_id: id }, body }, { onSuccess: () => void offerNotifications('dayAdded') }),

@@ -9,14 +9,13 @@ import type { LetterDetail } from '@/api/generated/types.gen';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useToast } from '@/components/feedback/ToastProvider';
-import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
 import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/textSchema';
+import { useFormExit } from '@/components/form/useFormExit';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { PostPreview } from '@/features/gallery/PostPreview';
 import { usePublishLetter } from '@/features/gallery/queries';
-import { useReplaceWithPost } from '@/features/gallery/useReplaceWithPost';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
 
@@ -37,8 +36,11 @@ export function PublishForm({ letter }: { letter: LetterDetail }) {
     defaultValues: { title: isOpenLetter ? (letter.title ?? '') : '', note: '' },
   });
   const [title, note] = useWatch({ control, name: ['title', 'note'] });
-  useConfirmDiscard(formState.isDirty && !publishLetter.isSuccess);
-  useReplaceWithPost(publishLetter.data?.id);
+  useFormExit({
+    isDirty: formState.isDirty,
+    isSaved: publishLetter.isSuccess,
+    nextPath: publishLetter.data && `/posts/${publishLetter.data.id}`,
+  });
 
   const submitForm = handleSubmit((body) =>
     publishLetter.mutate(

@@ -79,7 +79,7 @@ export function AddFriendScreen() {
           autoCapitalize="characters"
           autoCorrect={false}
           returnKeyType="send"
-          onSubmitEditing={() => void submitForm()}
+          onSubmitEditing={() => !sendRequest.isPending && void submitForm()}
         />
         <Button label={t('friends.sendRequest')} isLoading={sendRequest.isPending} onPress={submitForm} />
         <Button variant="outlined" icon="scan-outline" label={t('friends.scan')} onPress={() => setIsScanning(true)} />

@@ -10,12 +10,12 @@ import { z } from 'zod';
 import { MAX_DUE_DATE_MONTHS, MAX_NICKNAME_CHARACTERS } from '@/api/generated/limits';
 import type { IntimateAccountInput, IntimateAccountKind } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
-import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { FormTextField } from '@/components/form/FormTextField';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { createTextSchema } from '@/components/form/textSchema';
+import { useFormExit } from '@/components/form/useFormExit';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Text } from '@/components/Text';
@@ -45,10 +45,19 @@ interface AccountFormProps {
   kinds?: readonly IntimateAccountKind[];
   submitLabel: string;
   mutation: { isPending: boolean; isSuccess: boolean };
+  /** The route that replaces the form after the save. */
+  nextPath?: string;
   onSubmit(values: IntimateAccountInput): void;
 }
 
-export function AccountForm({ defaultValues, kinds = KINDS, submitLabel, mutation, onSubmit }: AccountFormProps) {
+export function AccountForm({
+  defaultValues,
+  kinds = KINDS,
+  submitLabel,
+  mutation,
+  nextPath,
+  onSubmit,
+}: AccountFormProps) {
   const { t } = useTranslation();
   const now = useNow();
   const { DatePicker } = useDeviceAdapters();
@@ -57,7 +66,7 @@ export function AccountForm({ defaultValues, kinds = KINDS, submitLabel, mutatio
     defaultValues,
   });
   const [selectedKind, dueDate] = useWatch({ control, name: ['kind', 'dueDate'] });
-  useConfirmDiscard(formState.isDirty && !mutation.isSuccess);
+  useFormExit({ isDirty: formState.isDirty, isSaved: mutation.isSuccess, nextPath });
 
   const setDueDate = (date: Date | null) =>
     setValue('dueDate', date && toCalendarDate(date), { shouldDirty: true, shouldValidate: true });

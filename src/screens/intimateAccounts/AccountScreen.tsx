@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@/api/errors';
@@ -16,6 +16,7 @@ import { PaginatedList } from '@/components/PaginatedList';
 import { getAccountName } from '@/features/intimateAccounts/labels';
 import { useIntimateAccount, useTimeline } from '@/features/intimateAccounts/queries';
 import { StampImage } from '@/features/stationery/StampImage';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useNow } from '@/services/clock';
 
 import { AccountHeader } from './AccountHeader';
@@ -37,8 +38,8 @@ export function AccountScreen() {
 
   // Opening, scheduling or deleting a letter on another screen changes this one without invalidating its tag.
   const queryClient = useQueryClient();
-  const refetchAccount = useCallback(() => invalidateTags(queryClient, ['intimateAccounts']), [queryClient]);
-  useFocusEffect(useCallback(() => void refetchAccount(), [refetchAccount]));
+  const refetchAccount = () => invalidateTags(queryClient, ['intimateAccounts']);
+  useRefetchOnFocus(refetchAccount);
 
   // An undone activation ends the holder's access while the account is still cached.
   if (!account || getErrorCode(query.error) === 'not_found') {

@@ -80,7 +80,7 @@ export function ActivateScreen() {
           autoCorrect={false}
           autoComplete="off"
           returnKeyType="go"
-          onSubmitEditing={() => void submitForm()}
+          onSubmitEditing={() => !activateAccount.isPending && void submitForm()}
           style={styles.input}
         />
         <Button

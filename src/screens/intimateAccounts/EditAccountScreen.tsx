@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IntimateAccountDetail, IntimateAccountKind } from '@/api/generated/types.gen';
@@ -7,7 +6,6 @@ import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { useIntimateAccount, useUpdateIntimateAccount } from '@/features/intimateAccounts/queries';
-import { goBack } from '@/lib/navigation';
 
 import { AccountForm } from './AccountForm';
 
@@ -22,10 +20,6 @@ export function EditAccountScreen() {
   const query = useIntimateAccount(id);
   const updateAccount = useUpdateIntimateAccount();
   const account = query.data;
-
-  useEffect(() => {
-    if (updateAccount.isSuccess) goBack();
-  }, [updateAccount.isSuccess]);
 
   return (
     <Screen>

@@ -1,18 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import { Stack, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { AddIntimateEntryData } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
-import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
+import { useFormExit } from '@/components/form/useFormExit';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { TopBar } from '@/components/layout/TopBar';
 import { useAddEntry } from '@/features/intimateAccounts/queries';
-import { goBack } from '@/lib/navigation';
 import { spacing } from '@/theme';
 
 interface EntryFormLayoutProps {
@@ -30,10 +29,7 @@ export function EntryFormLayout({ title, isDirty, handleSubmit, children }: Entr
   const [entryId] = useState(randomUUID);
   const addEntry = useAddEntry();
 
-  useConfirmDiscard(isDirty && !addEntry.isSuccess);
-  useEffect(() => {
-    if (addEntry.isSuccess) goBack();
-  }, [addEntry.isSuccess]);
+  useFormExit({ isDirty, isSaved: addEntry.isSuccess });
 
   const submitForm = handleSubmit((body) =>
     addEntry.mutate({ path: { account_id: accountId, entry_id: entryId }, body }),

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
@@ -13,12 +11,6 @@ export function NewAccountScreen() {
   const { t } = useTranslation();
   const createAccount = useCreateIntimateAccount();
   const suggestSecondContact = useSuggestSecondContact();
-  const createdId = createAccount.data?.id;
-
-  // An effect runs after the form has stopped guarding against leaving.
-  useEffect(() => {
-    if (createdId) router.replace(`/intimate-accounts/${createdId}`);
-  }, [createdId]);
 
   return (
     <Screen>
@@ -27,6 +19,7 @@ export function NewAccountScreen() {
         defaultValues={{ kind: 'partner', name: '', dueDate: null }}
         submitLabel={t('intimate.form.submit')}
         mutation={createAccount}
+        nextPath={createAccount.data && `/intimate-accounts/${createAccount.data.id}`}
         onSubmit={(body) => createAccount.mutate({ body }, { onSuccess: ({ kind }) => suggestSecondContact(kind) })}
       />
     </Screen>

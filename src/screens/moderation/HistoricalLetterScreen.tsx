@@ -8,14 +8,13 @@ import { MAX_LETTER_CHARACTERS, MAX_TITLE_CHARACTERS } from '@/api/generated/lim
 import { Stamp } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
 import { useToast } from '@/components/feedback/ToastProvider';
-import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
 import { FormTextField } from '@/components/form/FormTextField';
+import { useFormExit } from '@/components/form/useFormExit';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { TopBar } from '@/components/layout/TopBar';
 import { Text } from '@/components/Text';
-import { useReplaceWithPost } from '@/features/gallery/useReplaceWithPost';
 import { useAddHistoricalLetter } from '@/features/moderation/queries';
 import { useNow } from '@/services/clock';
 import { spacing } from '@/theme';
@@ -32,8 +31,11 @@ export function HistoricalLetterScreen() {
     defaultValues: { title: '', authorName: '', year: '', source: '', text: '', stamp: Stamp.TRAIN },
   });
   const stamp = useWatch({ control, name: 'stamp' });
-  useConfirmDiscard(formState.isDirty && !addLetter.isSuccess);
-  useReplaceWithPost(addLetter.data?.id);
+  useFormExit({
+    isDirty: formState.isDirty,
+    isSaved: addLetter.isSuccess,
+    nextPath: addLetter.data && `/posts/${addLetter.data.id}`,
+  });
 
   const submitForm = handleSubmit((body) => addLetter.mutate({ body }, { onSuccess: () => showToast(t('added')) }));
   const shortFieldProps = { control, characterLimit: MAX_TITLE_CHARACTERS };

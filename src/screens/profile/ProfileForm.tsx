@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -28,14 +28,15 @@ interface ProfileFormProps {
   profile: Profile;
   header?: ReactNode;
   submitLabel: string;
+  onDirtyChange?(isDirty: boolean): void;
   onSaved?(): void;
 }
 
-export function ProfileForm({ profile, header, submitLabel, onSaved }: ProfileFormProps) {
+export function ProfileForm({ profile, header, submitLabel, onDirtyChange, onSaved }: ProfileFormProps) {
   const { t } = useTranslation();
   const updateProfile = useUpdateProfile();
   const { uploadPhoto, isUploading } = useUploadPhoto();
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: {
       nickname: profile.nickname,
@@ -43,10 +44,13 @@ export function ProfileForm({ profile, header, submitLabel, onSaved }: ProfileFo
     },
   });
   const [nickname, avatar] = useWatch({ control, name: ['nickname', 'avatar'] });
+  const { isDirty } = formState;
+
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
 
   async function pickPhoto(source: MediaSource) {
     const photo = await uploadPhoto(source);
-    if (photo) setValue('avatar', { ...avatar, avatarMediaKey: photo.key });
+    if (photo) setValue('avatar', { ...avatar, avatarMediaKey: photo.key }, { shouldDirty: true });
   }
 
   const submitForm = handleSubmit((values) =>
@@ -62,7 +66,7 @@ export function ProfileForm({ profile, header, submitLabel, onSaved }: ProfileFo
           avatar={avatar}
           isUploading={isUploading}
           onPickPhoto={pickPhoto}
-          onChange={(value) => setValue('avatar', value)}
+          onChange={(value) => setValue('avatar', value, { shouldDirty: true })}
         />
         <FormTextField
           control={control}
@@ -72,7 +76,7 @@ export function ProfileForm({ profile, header, submitLabel, onSaved }: ProfileFo
           characterLimit={MAX_NICKNAME_CHARACTERS}
           autoComplete="nickname"
           returnKeyType="done"
-          onSubmitEditing={() => !isUploading && void submitForm()}
+          onSubmitEditing={() => !isUploading && !updateProfile.isPending && void submitForm()}
         />
       </ScrollBody>
       <BottomBar>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { useProfileStatistics } from '@/features/profile/queries';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { formatNumber } from '@/i18n/format';
 import { createThemedStyles } from '@/theme';
 
@@ -11,7 +12,9 @@ const STATISTIC_NAMES = ['writtenCount', 'receivedCount', 'friendCount'] as cons
 export function ProfileStatistics() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data: statistics } = useProfileStatistics();
+  const { data: statistics, refetch } = useProfileStatistics();
+  useRefetchOnFocus(refetch);
+
   return (
     <View style={styles.row}>
       {STATISTIC_NAMES.map((name, index) => (

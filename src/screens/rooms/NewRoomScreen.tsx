@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_ROOM_MEMBERS, MAX_TITLE_CHARACTERS } from '@/api/generated/limits';
 import { Button } from '@/components/Button';
-import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { FormTextField } from '@/components/form/FormTextField';
+import { useFormExit } from '@/components/form/useFormExit';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -21,15 +20,14 @@ export function NewRoomScreen() {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useRoomNameForm();
   const [friendIds, setFriendIds] = useState<string[]>([]);
-  const { mutate: createRoom, data: createdRoom, isPending } = useCreateRoom();
+  const { mutate: createRoom, data: createdRoom, isPending, isSuccess } = useCreateRoom();
   const isOverLimit = friendIds.length >= MAX_ROOM_MEMBERS;
 
-  useConfirmDiscard(formState.isDirty && !createdRoom);
-
-  // In an effect, so that the discard guard is off before the screen is replaced.
-  useEffect(() => {
-    if (createdRoom) router.replace(`/rooms/${createdRoom.id}`);
-  }, [createdRoom]);
+  useFormExit({
+    isDirty: formState.isDirty || friendIds.length > 0,
+    isSaved: isSuccess,
+    nextPath: createdRoom && `/rooms/${createdRoom.id}`,
+  });
 
   return (
     <Screen>

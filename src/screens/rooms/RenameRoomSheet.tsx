@@ -29,7 +29,7 @@ export function RenameRoomSheet({ room, onClose }: { room: RoomDetail; onClose()
         label={t('rooms.name')}
         characterLimit={MAX_TITLE_CHARACTERS}
         returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={() => !renameRoom.isPending && void submitForm()}
       />
     </BottomSheet>
   );

@@ -25,7 +25,7 @@ export function RoomScreen() {
   const isReadable = history.data !== undefined && getErrorCode(history.error) !== 'not_found';
   const newestSequence = history.data?.pages[0]?.items[0]?.sequence;
 
-  useConfirmDiscard(isDirty && isFocused);
+  useConfirmDiscard(isDirty && isFocused && isReadable);
 
   useEffect(() => {
     if (isFocused && newestSequence) markRead({ path: { room_id: roomId }, body: { sequence: newestSequence } });

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,10 +11,10 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
 import { useToast } from '@/components/feedback/ToastProvider';
-import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/textSchema';
+import { useFormExit } from '@/components/form/useFormExit';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useIdempotencyKey } from '@/features/payments/useIdempotencyKey';
@@ -25,7 +24,6 @@ import { createAmountSchema } from '@/features/wallet/amountSchema';
 import { useCreateWithdrawal } from '@/features/wallet/queries';
 import { useFormatMoney } from '@/features/wallet/useFormatMoney';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { goBack } from '@/lib/navigation';
 import { spacing } from '@/theme';
 
 interface WithdrawalFormProps {
@@ -53,11 +51,7 @@ export function WithdrawalForm({ balanceCents, lastAccount }: WithdrawalFormProp
     defaultValues: { amount: '', accountName: '', accountNumber: '', ...lastAccount },
   });
 
-  useConfirmDiscard(formState.isDirty && !isSuccess);
-  // An effect, so that the discard guard is off before the screen closes.
-  useEffect(() => {
-    if (isSuccess) goBack();
-  }, [isSuccess]);
+  useFormExit({ isDirty: formState.isDirty, isSaved: isSuccess });
 
   const submitWithdrawal = handleSubmit(async ({ amount: amountCents, ...account }) => {
     const amount = formatMoney(amountCents);

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, Stack } from 'expo-router';
-import { useEffect } from 'react';
+import { Stack } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,9 +10,9 @@ import { MAX_SHORT_TEXT_CHARACTERS } from '@/api/generated/limits';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useToast } from '@/components/feedback/ToastProvider';
-import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
 import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/textSchema';
+import { useFormExit } from '@/components/form/useFormExit';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -29,18 +28,17 @@ export function NewWorryScreen() {
   const { t } = useTranslation();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const { mutate: createWorry, data: createdWorry, isPending } = useCreateWorry();
+  const { mutate: createWorry, data: createdWorry, isPending, isSuccess } = useCreateWorry();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(worrySchema),
     defaultValues: { text: '' },
   });
 
-  useConfirmDiscard(formState.isDirty && !createdWorry);
-
-  // In an effect, so that the discard guard is off before the screen is replaced.
-  useEffect(() => {
-    if (createdWorry) router.replace(`/blue-bird/${createdWorry.id}`);
-  }, [createdWorry]);
+  useFormExit({
+    isDirty: formState.isDirty,
+    isSaved: isSuccess,
+    nextPath: createdWorry && `/blue-bird/${createdWorry.id}`,
+  });
 
   const submitForm = handleSubmit((body) =>
     createWorry(
