@@ -5,12 +5,14 @@ import pytest
 from sqlalchemy import text
 
 from tests.support import money
+from tests.support.account_deletion import delete_account, request_deletion
 from tests.support.clients import get_error_code
 from tests.support.gallery import create_comment, create_post
 from tests.support.goods import send_with_order
 from tests.support.intimate_accounts import create_account
 from tests.support.letters import create_draft, send_letter
 from tests.support.media import download_media, generate_photo, upload_elements, upload_media
+from tests.support.moderation import create_moderator, post_report
 from tests.support.pushes import register_push_token
 from tests.support.rooms import create_room, send_message
 from tests.support.steps import sync_steps
@@ -20,15 +22,6 @@ from waxwing.payments.reconciliation import find_discrepancies
 
 PRIVATE_TEXT = "private-text"
 PHONE = "+12025550143"
-
-
-async def request_deletion(client, should_delete_posts=False, forfeited_cents=0):
-    body = {"shouldDeletePosts": should_delete_posts, "forfeitedCents": forfeited_cents}
-    return await client.post("/me/deletion", json=body)
-
-
-async def delete_account(client, **options):
-    assert (await request_deletion(client, **options)).json() == {"isDeleted": True}
 
 
 async def dump_tables(begin_transaction):
@@ -52,6 +45,7 @@ async def private_media_keys(environment, lena, mei, clock, begin_transaction):
     [photo] = await upload_elements(lena, generate_photo())
     draft = await create_draft(lena, to=mei, elements=[photo])
     await money.create_order(lena, money.create_physical_item(draft))
+    await money.create_order(lena, money.create_envelope_item(draft) | {"greeting": PRIVATE_TEXT})
     await send_letter(lena, to=mei, text=PRIVATE_TEXT, send_at=clock.now() + timedelta(days=1))
     await lena.put(f"/letters/{await send_letter(lena, to=mei)}/link")
     await create_draft(mei, to=lena)
@@ -73,7 +67,15 @@ async def private_media_keys(environment, lena, mei, clock, begin_transaction):
     await send_message(lena, await create_room(mei, lena), PRIVATE_TEXT)
     await post_worry(lena, PRIVATE_TEXT)
     await post_answer(lena, await post_worry(mei), PRIVATE_TEXT)
-    await create_comment(lena, await create_post(mei), PRIVATE_TEXT)
+    post_id = await create_post(mei)
+    comment_id = await create_comment(lena, post_id, PRIVATE_TEXT)
+    (await post_report(mei, "comment", comment_id)).raise_for_status()
+    (await post_report(mei, "user", lena.user.id)).raise_for_status()
+    (await post_report(lena, "post", post_id, details=PRIVATE_TEXT)).raise_for_status()
+    reported_letter_id = await send_letter(lena, to=mei, text=PRIVATE_TEXT)
+    (await post_report(mei, "letter", reported_letter_id)).raise_for_status()
+    await mei.delete(f"/letters/{reported_letter_id}")
+    (await lena.post("/rooms", json={"name": PRIVATE_TEXT, "friendIds": []})).raise_for_status()
     await lena.post("/me/export")
     await environment.run_worker_tasks()
     return [avatar["key"], str(photo.media_key)]
@@ -83,11 +85,10 @@ async def test_no_table_keeps_personal_data(private_media_keys, environment, len
     await delete_account(lena)
     await environment.run_worker_tasks()
 
-    needles = ["Lena", lena.user.email, lena.user.public_id, PHONE, PRIVATE_TEXT, "Plum Tree Lane", "BUKB", ",76391,"]
+    identifiers = ["Lena", lena.user.email, lena.user.public_id, PHONE]
+    private_values = [*identifiers, *private_media_keys, PRIVATE_TEXT, "Plum Tree Lane", "6222 0212", ",76391,"]
     dumps = await dump_tables(begin_transaction)
-    assert [
-        (name, needle) for name, dump in dumps.items() for needle in needles + private_media_keys if needle in dump
-    ] == []
+    assert [(name, value) for name, dump in dumps.items() for value in private_values if value in dump] == []
 
 
 async def test_media_store_keeps_no_private_file(private_media_keys, environment, lena):
@@ -179,3 +180,23 @@ async def test_ledger_reconciles_after_a_forfeit(environment, lena, mei, begin_t
 
     async with begin_transaction() as session:
         assert await find_discrepancies(session) == []
+
+
+async def test_case_of_a_kept_letter_stays_without_its_author(create_client, begin_transaction, lena, mei):
+    moderator = await create_moderator(create_client, begin_transaction)
+    await post_report(mei, "letter", await send_letter(lena, to=mei, text="A threat"))
+
+    await delete_account(lena)
+
+    [case] = await moderator.get_items("/moderation/cases")
+    assert (case["reportedText"], case["author"]) == ("A threat", None)
+
+
+async def test_link_stays_down_after_its_recipient_is_deleted(lena, mei):
+    link_path = f"/letters/{await send_letter(lena, to=mei)}/link"
+    await lena.put(link_path)
+    await mei.delete(link_path)
+
+    await delete_account(mei)
+
+    assert get_error_code(await lena.put(link_path)) == "link_taken_down"

@@ -1,9 +1,12 @@
 import asyncio
 
+from sqlalchemy import select
+
 from tests.support.clients import get_error_code
 from tests.support.rooms import add_member, create_room, list_message_texts, send_message
 from tests.support.steps import sync_steps
 from waxwing.core.limits import MAX_ROOM_MEMBERS
+from waxwing.rooms.models import Room, RoomMessage
 
 
 async def get_step_counts(client, room_id):
@@ -80,3 +83,13 @@ async def test_blocked_member_does_not_see_the_blocker_steps(lena, mei, room_id,
     await lena.put(f"/blocks/{mei.user.id}")
 
     assert ("Lena", None) in await get_step_counts(mei, room_id)
+
+
+async def test_room_is_deleted_when_its_last_member_leaves(begin_transaction, lena, mei, room_id):
+    await send_message(lena, room_id, "Last one out")
+
+    for member in (lena, mei):
+        (await member.delete(f"/rooms/{room_id}/members/me")).raise_for_status()
+
+    async with begin_transaction() as session:
+        assert (await session.scalar(select(Room)), await session.scalar(select(RoomMessage))) == (None, None)

@@ -25,6 +25,7 @@ from waxwing.moderation.erasure import erase_moderation_data
 from waxwing.orders.models import Order
 from waxwing.push.models import MutedPushCategory
 from waxwing.realtime.events import SESSION_REVOKED_TOPIC, publish_event
+from waxwing.red_envelopes.models import RedEnvelope
 from waxwing.rooms.models import RoomMember, RoomMessage
 from waxwing.rooms.service import leave_room
 from waxwing.steps.models import StepDay, StepSharingOptOut
@@ -61,8 +62,9 @@ async def erase_user(session: AsyncSession, user: User, now: datetime, *, should
     for column in OWNER_COLUMNS:
         await session.execute(delete(column.class_).where(column == user.id))
     await erase_gallery_data(session, user.id, should_delete_posts=should_delete_posts)
-    await erase_moderation_data(session, user.id)
     await erase_letters(session, user.id)
+    await erase_moderation_data(session, user.id)
+    await erase_greetings(session, user.id)
     await delete_exports(session, Export.user_id == user.id, now)
     await session.execute(update(ImportantDay).filter_by(friend_id=user.id).values(friend_id=None))
     await session.execute(update(Order).filter_by(user_id=user.id).values(address=None, tracking_number=None))
@@ -100,15 +102,21 @@ async def erase_letters(session: AsyncSession, user_id: UUID) -> None:
         exists().where(IntimateEntry.letter_id == Letter.id),
         exists().where(GalleryPost.letter_id == Letter.id),
     )
-    await session.execute(
-        delete(LetterLink).where(LetterLink.letter_id.in_(select(Letter.id).where(is_sent | is_addressed)))
-    )
+    # The rows stay, because they record that a recipient took a link down.
+    is_linked = LetterLink.letter_id.in_(select(Letter.id).where(is_sent | is_addressed))
+    await session.execute(update(LetterLink).where(is_linked).values(token=None))
     await session.execute(delete(Letter).where(is_undelivered_letter_of(user_id)))
     await session.execute(delete(Letter).where(is_sent | is_addressed, Letter.state.in_(DELIVERED_STATES), ~is_kept))
     # recipient_name copies the user's nickname, or the name on a postal address that the user entered.
     await session.execute(
         update(Letter).where(is_addressed | (is_sent & Letter.recipient_user_id.is_(None))).values(recipient_name="")
     )
+
+
+async def erase_greetings(session: AsyncSession, user_id: UUID) -> None:
+    """Blank the greetings of the user's envelopes, except in the letters that `erase_letters` kept."""
+    envelope_ids = select(Order.id).filter_by(user_id=user_id, letter_id=None)
+    await session.execute(update(RedEnvelope).where(RedEnvelope.id.in_(envelope_ids)).values(greeting=""))
 
 
 async def erase_profile(session: AsyncSession, user: User, now: datetime) -> None:

@@ -22,6 +22,8 @@ async def delete_account(session: AsyncSession, user: User, request: DeletionInp
     undelivered_letters = select(Letter.id).where(is_undelivered_letter_of(user.id)).order_by(Letter.id)
     await session.execute(undelivered_letters.with_for_update(key_share=True))
 
+    # Waits for transactions that credit the user or insert a row that names them, and holds back later ones.
+    await session.refresh(user, with_for_update=True)
     if blockers := await list_blockers(session, user.id):
         raise TransferInFlightError(f"user_id={user.id} has blockers={','.join(blockers)}")
 

@@ -4,16 +4,20 @@ from sqlalchemy import and_, delete, exists, or_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.gallery.models import GalleryPost
+from waxwing.letters.models import Letter
 from waxwing.moderation.models import ModerationCase, Report, ReportTargetType
 
 
 async def erase_moderation_data(session: AsyncSession, user_id: UUID) -> None:
-    """Delete the cases about user_id and the text of their reports. Call it after `erase_gallery_data`.
+    """Delete the cases about user_id and the text of their reports. Erase their posts and letters first.
 
-    Letters and anonymous posts outlive the account, so their cases stay, without an author.
+    The case of a letter or anonymous post that outlives the account stays, without an author.
     """
     is_target_kept = or_(
-        ModerationCase.target_type == ReportTargetType.LETTER,
+        and_(
+            ModerationCase.target_type == ReportTargetType.LETTER,
+            exists().where(Letter.id == ModerationCase.target_id),
+        ),
         and_(
             ModerationCase.target_type == ReportTargetType.POST,
             exists().where(GalleryPost.id == ModerationCase.target_id),

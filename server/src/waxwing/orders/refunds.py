@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import ClassVar
 from uuid import UUID
 
+import structlog
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.context import AppContext
@@ -12,9 +13,11 @@ from waxwing.orders.models import Order, OrderState, RefundDestination, RefundRe
 from waxwing.orders.service import lock_order, publish_order_event
 from waxwing.providers.payments import GatewayRequest, TransferStatus
 from waxwing.push.service import Push, PushCategory, enqueue_pushes
-from waxwing.wallet.ledger import record_entry
+from waxwing.wallet.ledger import lock_wallet_owner, record_entry
 from waxwing.wallet.models import EntryKind
 from waxwing.wallet.withdrawals import MAX_TRANSFER_ATTEMPTS
+
+logger = structlog.get_logger()
 
 REFUNDED_TO_CARD = LocalizedText(en="An order of yours was refunded to your card", zh="你有一笔订单已原路退款")
 REFUNDED_TO_WALLET = LocalizedText(en="An order of yours was refunded to your wallet", zh="你有一笔订单已退款至钱包")
@@ -47,7 +50,13 @@ async def refund_to_wallet(session: AsyncSession, order: Order, reason: RefundRe
 
 
 async def settle_card_refund(session: AsyncSession, order: Order, now: datetime, *, is_successful: bool) -> None:
-    await settle_refund(session, order, RefundDestination.CARD if is_successful else RefundDestination.WALLET, now)
+    """Record the gateway's outcome. A failed refund goes to the wallet, or stays owed if its buyer was deleted."""
+    if is_successful:
+        await settle_refund(session, order, RefundDestination.CARD, now)
+    elif await lock_wallet_owner(session, order.user_id):
+        await settle_refund(session, order, RefundDestination.WALLET, now)
+    else:
+        logger.error("refund_owed_to_deleted_user", order_id=str(order.id))
 
 
 async def settle_refund(session: AsyncSession, order: Order, destination: RefundDestination, now: datetime) -> None:

@@ -1,11 +1,13 @@
-"""What a pending order becomes: paid, declined or timed out. Each function takes rows that session has locked."""
+"""What a pending order becomes: paid, declined or timed out. Callers lock the rows that they pass."""
 
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.context import AppContext
+from waxwing.jobs.tasks import process_rows_individually
 from waxwing.letters.models import Letter
 from waxwing.orders.models import ORDER_TIMEOUT, FailureReason, Order, OrderKind, OrderState, RefundReason
 from waxwing.orders.refunds import refund_to_card
@@ -58,7 +60,9 @@ async def time_out_due_orders(context: AppContext) -> None:
     statement = select(Order.id).where(Order.state == OrderState.PENDING, Order.created_at <= now - ORDER_TIMEOUT)
     async with context.session_factory() as session:
         order_ids = (await session.scalars(statement.order_by(Order.created_at).limit(TIMEOUT_BATCH_SIZE))).all()
-    for order_id in order_ids:
-        async with context.session_factory.begin() as session:
-            order, letter = await lock_order_with_letter(session, order_id)
-            await time_out_if_overdue(session, order, letter, now)
+    await process_rows_individually(context, order_ids, time_out_order)
+
+
+async def time_out_order(session: AsyncSession, order_id: UUID, now: datetime) -> None:
+    order, letter = await lock_order_with_letter(session, order_id)
+    await time_out_if_overdue(session, order, letter, now)

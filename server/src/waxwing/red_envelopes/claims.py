@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waxwing.core.errors import NotFoundError
+from waxwing.core.errors import NotFoundError, UnauthorizedError
 from waxwing.core.text import LocalizedText
 from waxwing.orders.models import Order
 from waxwing.push.service import Push, PushCategory, enqueue_pushes
@@ -16,7 +16,7 @@ from waxwing.red_envelopes.service import get_envelope_path, lock_envelope, publ
 from waxwing.red_envelopes.shares import calculate_share_cents
 from waxwing.users.models import User
 from waxwing.users.schemas import UserSummary
-from waxwing.wallet.ledger import record_entry
+from waxwing.wallet.ledger import lock_wallet_owner, record_entry
 from waxwing.wallet.models import EntryKind
 
 ENVELOPE_CLAIMED = LocalizedText(en="{nickname} claimed your red envelope", zh="{nickname} 领取了你的红包")
@@ -44,6 +44,8 @@ def get_effective_state(envelope: RedEnvelope, now: datetime) -> RedEnvelopeStat
 async def claim_envelope(session: AsyncSession, user: User, envelope_id: UUID, now: datetime) -> None:
     """Move one share to the wallet of user. The envelope's row lock orders claims and expiry."""
     await check_claimant(session, envelope_id, user.id)
+    if not await lock_wallet_owner(session, user.id):
+        raise UnauthorizedError(f"user_id={user.id} was deleted during the request")
     envelope = await lock_envelope(session, envelope_id)
     if await session.get(RedEnvelopeClaim, (envelope_id, user.id)):
         raise errors.AlreadyClaimedError(f"user_id={user.id} has claimed envelope_id={envelope_id}")

@@ -12,7 +12,7 @@ from waxwing.friends.models import Friendship
 from waxwing.push.service import Push, PushCategory, enqueue_pushes
 from waxwing.realtime.events import publish_event
 from waxwing.rooms.errors import RoomFullError, RoomMemberNotFriendError
-from waxwing.rooms.models import Room, RoomMember
+from waxwing.rooms.models import Room, RoomMember, RoomMessage
 from waxwing.rooms.queries import get_membership
 from waxwing.users.models import User
 
@@ -83,6 +83,11 @@ async def add_members(
 
 
 async def leave_room(session: AsyncSession, room_id: UUID, user_id: UUID) -> None:
+    """Remove user_id from the room. Nobody can rejoin an empty room, so it is deleted with its messages."""
     await lock_room(session, room_id, user_id)
     await session.execute(delete(RoomMember).filter_by(room_id=room_id, user_id=user_id))
-    await publish_room_change(session, room_id)
+    if member_ids := await list_member_ids(session, room_id):
+        await publish_event(session, member_ids, ROOMS_TOPIC, room_id)
+    else:
+        await session.execute(delete(RoomMessage).filter_by(room_id=room_id))
+        await session.execute(delete(Room).filter_by(id=room_id))

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.realtime.events import publish_event
+from waxwing.users.models import User
 from waxwing.wallet.errors import InsufficientBalanceError
 from waxwing.wallet.models import AccountKind, EntryKind, LedgerEntry, Wallet
 
@@ -86,3 +87,9 @@ async def credit_wallet(session: AsyncSession, user_id: UUID, amount_cents: int)
 
 async def get_balance_cents(session: AsyncSession, user_id: UUID) -> int:
     return await session.scalar(select(Wallet.balance_cents).where(Wallet.user_id == user_id)) or 0
+
+
+async def lock_wallet_owner(session: AsyncSession, user_id: UUID) -> bool:
+    """Return whether user_id can still be credited. If so, their deletion waits until the transaction ends."""
+    statement = select(User.id).filter_by(id=user_id, deleted_at=None).with_for_update(read=True, key_share=True)
+    return await session.scalar(statement) is not None
