@@ -34,6 +34,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.waxwing.letters',
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
   },
   android: {
     package: 'app.waxwing.letters',
@@ -44,10 +45,11 @@ const config: ExpoConfig = {
       backgroundColor: CREAM,
     },
     permissions: ['android.permission.health.READ_STEPS', 'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND'],
-    // The system photo picker needs no storage permission.
+    // The system photo picker needs no storage permission. WRITE_EXTERNAL_STORAGE stays, because
+    // expo-image-picker refuses to open the camera without it on Android 8 and 9.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },

@@ -13,8 +13,8 @@ CONTENT = Random(1).randbytes(3 * CHUNK_BYTES + 1)
 
 
 @pytest.fixture
-def storage(s3_settings):
-    return S3MediaStorage(s3_settings)
+def storage(minio):
+    return S3MediaStorage(minio.settings)
 
 
 @pytest.fixture
@@ -86,8 +86,8 @@ async def test_deletion_can_be_repeated(storage, object_name, http_client):
     assert (await http_client.get(await sign_url(storage, object_name))).status_code == 404
 
 
-async def test_wrong_secret_raises_provider_error(s3_settings, file_path):
-    storage = S3MediaStorage(s3_settings.model_copy(update={"s3_secret_access_key": SecretStr("wrong-secret")}))
+async def test_wrong_secret_raises_provider_error(minio, file_path):
+    storage = S3MediaStorage(minio.settings.model_copy(update={"s3_secret_access_key": SecretStr("wrong-secret")}))
 
     with pytest.raises(ProviderError):
         await storage.put_object("media/refused.mp4", file_path, "video/mp4")

@@ -11,7 +11,7 @@ def deliver_email(mailpit, http_client):
 
     async def send_and_fetch(subject, body):
         await SmtpEmailSender(mailpit.settings).send_email("mei@example.com", subject, body)
-        return (await http_client.get(f"{mailpit.api_url}/api/v1/message/latest")).raise_for_status().json()
+        return (await http_client.get(f"{mailpit.url}/api/v1/message/latest")).raise_for_status().json()
 
     return send_and_fetch
 

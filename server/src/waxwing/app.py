@@ -10,6 +10,7 @@ from waxwing.auth.router import router as auth_router
 from waxwing.blocking.router import router as blocking_router
 from waxwing.context import AppContext
 from waxwing.core import limits
+from waxwing.core.body_limit import BodyLimitErrorMiddleware
 from waxwing.core.error_handlers import ErrorResponse, add_error_handlers
 from waxwing.core.regions import list_regions
 from waxwing.delivery.router import router as delivery_router
@@ -89,13 +90,14 @@ def create_api() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
-        max_body_size=limits.MAX_JSON_BODY_BYTES,
         # FastAPI's telemetry logs would record the input of failed validations.
         telemetry={"logs": False},
     )
     add_error_handlers(app)
+    app.add_middleware(BodyLimitErrorMiddleware)
     for router in ROUTERS:
-        app.include_router(router)
+        # A limit on the app itself would answer from outside BodyLimitErrorMiddleware.
+        app.include_router(router, max_body_size=limits.MAX_JSON_BODY_BYTES)
     return app
 
 

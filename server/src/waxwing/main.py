@@ -15,10 +15,9 @@ from waxwing.core.logging import configure_logging
 from waxwing.core.settings import Settings
 from waxwing.monitoring.middleware import RequestMonitor
 from waxwing.providers.production import PROVIDER_SETTINGS_CLASSES, create_production_providers
-from waxwing.worker import run_worker
+from waxwing.worker import SHUTDOWN_TIMEOUT_SECONDS, run_worker
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
-SHUTDOWN_TIMEOUT_SECONDS = 25
 
 
 class ProcessSettings(BaseSettings):

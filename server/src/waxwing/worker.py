@@ -4,6 +4,7 @@ import asyncio
 import signal
 from datetime import UTC, datetime, timedelta
 
+import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from waxwing.auth.codes import delete_expired_codes
@@ -22,7 +23,12 @@ from waxwing.push.handlers import CHECK_RECEIPTS_HANDLER, SEND_PUSHES_HANDLER
 from waxwing.red_envelopes.expiry import expire_due_envelopes
 from waxwing.wallet.withdrawals import PAYOUT_HANDLER
 
+logger = structlog.get_logger()
+
 CLEANUP_INTERVAL = timedelta(minutes=10)
+SHUTDOWN_TIMEOUT_SECONDS = 25
+
+active_runs: set[asyncio.Future[None]] = set()
 
 
 async def delete_expired_rate_limits(context: AppContext) -> None:
@@ -66,7 +72,10 @@ def create_scheduler(context: AppContext) -> AsyncIOScheduler:
 
 
 async def run_task(task: PeriodicTask, context: AppContext) -> None:
-    await task.run_task(context)
+    run = asyncio.ensure_future(task.run_task(context))
+    active_runs.add(run)
+    run.add_done_callback(active_runs.discard)
+    await run
 
 
 async def run_worker(context: AppContext) -> None:
@@ -76,5 +85,10 @@ async def run_worker(context: AppContext) -> None:
     scheduler = create_scheduler(context)
     scheduler.start()
     await stop_event.wait()
+    scheduler.pause()
+    logger.info("worker_stopping", active_run_count=len(active_runs))
+    # shutdown() cancels what is still running, and a cancelled job waits for its lease to expire.
+    if active_runs:
+        await asyncio.wait(active_runs, timeout=SHUTDOWN_TIMEOUT_SECONDS)
     scheduler.shutdown()
     await context.close()
