@@ -1,3 +1,4 @@
+from waxwing.worries.schemas import WorryTextInput
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -67,10 +68,10 @@ async def seed_worries(environment: DevEnvironment, people: SamplePeople) -> Non
     now = environment.clock.now()
     async with environment.context.session_factory.begin() as session:
         for age, author, text, answers in threads:
-            worry = await create_worry(session, author.id, text, now - age)
+            worry = await create_worry(session, author.id, WorryTextInput(text=text), now - age)
             for number, (answerer, answer_text) in enumerate(answers, start=1):
                 answered_at = worry.created_at + number * ANSWER_INTERVAL
-                answer = await create_answer(session, worry, answerer.id, answer_text, answered_at)
+                answer = await create_answer(session, worry, answerer.id, WorryTextInput(text=answer_text), answered_at)
                 answer.is_thanked = number == 1
                 if answerer is people.lena and author is not people.lena:
                     await seed_reward(environment, session, worry, answer.id)

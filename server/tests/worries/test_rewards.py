@@ -73,3 +73,20 @@ async def test_setting_turns_rewards_off(environment, monkeypatch, lena, worry_i
 
     assert get_error_code(await post_order(lena, create_reward_item(worry_id))) == "rewards_disabled"
     assert (await lena.get_json("/config"))["areRewardsEnabled"] is False
+
+
+async def test_reward_of_a_deleted_worry_is_listed_as_claimable(environment, lena, mei, worry_id, answer_id):
+    order = await create_paid_order(environment, lena, create_reward_item(worry_id, answer_id))
+
+    await lena.delete(f"/worries/{worry_id}")
+
+    assert await mei.get_json("/red-envelopes/claimable-rewards") == [order["id"]]
+
+
+async def test_claimed_share_is_no_longer_listed_as_claimable(environment, lena, mei, outsider, worry_id, answer_id):
+    await post_answer(outsider, worry_id)
+    order = await create_paid_order(environment, lena, create_reward_item(worry_id, share_count=2))
+
+    await claim_envelope(mei, order)
+
+    assert await mei.get_json("/red-envelopes/claimable-rewards") == []

@@ -1,3 +1,5 @@
+from waxwing.core.idempotency import insert_once
+from waxwing.gallery.schemas import CommentInput
 from datetime import datetime
 from uuid import UUID
 
@@ -55,10 +57,12 @@ async def get_readable_comment(session: AsyncSession, viewer_id: UUID, comment_i
     return comment
 
 
-async def create_comment(session: AsyncSession, author: User, post_id: UUID, text: str, now: datetime) -> Comment:
+async def create_comment(session: AsyncSession, author: User, post_id: UUID, body: CommentInput, now: datetime) -> Comment:
     post = await get_readable_post(session, author.id, post_id)
-    comment = Comment(post_id=post_id, author_id=author.id, text=text, created_at=now)
-    session.add(comment)
+    identity = {"id": body.id, "post_id": post_id, "author_id": author.id}
+    comment, is_new = await insert_once(session, Comment, identity, text=body.text, created_at=now)
+    if not is_new:
+        return comment
     await adjust_comment_count(session, post_id, 1)
 
     recent_comments = select(Comment.author_id).filter_by(post_id=post_id).order_by(Comment.created_at.desc())

@@ -74,7 +74,7 @@ async def create_comment(
     post_id: UUID, body: CommentInput, user: CurrentUser, context: Context, session: DatabaseSession, now: Now
 ) -> PostComment:
     await check_public_posting(context, user, body.text)
-    return comments.serialize_comment(await comments.create_comment(session, user, post_id, body.text, now), user)
+    return comments.serialize_comment(await comments.create_comment(session, user, post_id, body, now), user)
 
 
 @router.delete("/comments/{comment_id}", status_code=204)

@@ -1,3 +1,4 @@
+from uuid import uuid4
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
@@ -74,6 +75,8 @@ class Publication(ApiModel):
 
 
 class CommentInput(ApiModel):
+    # Chosen by the app, so that a retry after a lost response posts nothing.
+    id: UUID = Field(default_factory=uuid4)
     text: Annotated[str, create_text_validator(limits.MAX_SHORT_TEXT_CHARACTERS, is_multiline=True)]
 
 

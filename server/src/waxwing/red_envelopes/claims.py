@@ -1,3 +1,5 @@
+from sqlalchemy import exists
+from waxwing.core.pagination import MAX_PAGE_SIZE
 from datetime import datetime
 from secrets import SystemRandom
 from uuid import UUID
@@ -102,6 +104,19 @@ async def get_envelope_detail(
         expires_at=envelope.expires_at,
         claims=claims,
     )
+
+
+async def list_claimable_reward_ids(session: AsyncSession, user_id: UUID, now: datetime) -> list[UUID]:
+    has_claimed = exists().where(RedEnvelopeClaim.envelope_id == RedEnvelope.id, RedEnvelopeClaim.user_id == user_id)
+    statement = (
+        select(RedEnvelope.id)
+        .join(RedEnvelopeClaimant)
+        .where(RedEnvelopeClaimant.user_id == user_id, RedEnvelope.is_reward, ~has_claimed)
+        .where(RedEnvelope.state == RedEnvelopeState.ACTIVE, RedEnvelope.expires_at > now)
+        .order_by(RedEnvelope.expires_at)
+        .limit(MAX_PAGE_SIZE)
+    )
+    return list(await session.scalars(statement))
 
 
 async def list_claims(session: AsyncSession, envelope_id: UUID) -> list[ClaimDetail]:

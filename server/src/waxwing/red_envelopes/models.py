@@ -49,7 +49,7 @@ class RedEnvelopeClaimant(Base):
     __tablename__ = "red_envelope_claimants"
 
     envelope_id: Mapped[UUID] = mapped_column(ForeignKey("red_envelopes.id"), primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
 
 
 class RedEnvelopeClaim(Base):

@@ -11,6 +11,12 @@ from waxwing.users.dependencies import CurrentUser
 router = APIRouter(prefix="/red-envelopes", tags=[RED_ENVELOPES_TOPIC])
 
 
+@router.get("/claimable-rewards")
+async def list_claimable_rewards(user: CurrentUser, session: DatabaseSession, now: Now) -> list[UUID]:
+    """Return the ids of the rewards that the caller can claim, soonest expiry first. Their threads can be deleted."""
+    return await claims.list_claimable_reward_ids(session, user.id, now)
+
+
 @router.get("/{envelope_id}")
 async def get_red_envelope(
     envelope_id: UUID, user: CurrentUser, session: DatabaseSession, now: Now

@@ -1,3 +1,4 @@
+from waxwing.core.idempotency import insert_once
 from datetime import datetime
 from uuid import UUID
 
@@ -24,25 +25,10 @@ async def send_message(
 ) -> RoomMessage:
     """Store a message. A repeated message_id returns the stored message and notifies nobody."""
     room = await lock_room(session, room_id, author.id)
-    message: RoomMessage | None = await session.scalar(
-        insert(RoomMessage)
-        .values(
-            id=message_id,
-            room_id=room.id,
-            sequence=room.last_sequence + 1,
-            author_id=author.id,
-            text=text,
-            created_at=now,
-        )
-        .on_conflict_do_nothing(index_elements=[RoomMessage.id])
-        .returning(RoomMessage)
-    )
-    if message is None:
-        stored_message = await session.get_one(RoomMessage, message_id)
-        if (stored_message.room_id, stored_message.author_id) != (room.id, author.id):
-            raise InvalidRequestError(f"message_id={message_id} is in use")
-        return stored_message
-
+    identity = {"id": message_id, "room_id": room.id, "author_id": author.id}
+    message, is_new = await insert_once(session, RoomMessage, identity, sequence=room.last_sequence + 1, text=text, created_at=now)
+    if not is_new:
+        return message
     room.last_sequence = message.sequence
     room.last_activity_at = now
     await mark_read(session, room.id, author.id, message.sequence)

@@ -36,7 +36,7 @@ async def create_worry(
     body: WorryTextInput, user: CurrentUser, context: Context, session: DatabaseSession, now: Now
 ) -> WorryView:
     await check_public_posting(context, user, body.text)
-    return queries.create_worry_view(await service.create_worry(session, user.id, body.text, now), user.id)
+    return queries.create_worry_view(await service.create_worry(session, user.id, body, now), user.id)
 
 
 @worry_router.get("/unanswered-count")
@@ -86,7 +86,7 @@ async def create_answer(
 ) -> AnswerView:
     await check_public_posting(context, user, body.text)
     worry = await queries.get_visible_worry(session, worry_id, user.id, for_update=True)
-    answer = await service.create_answer(session, worry, user.id, body.text, now)
+    answer = await service.create_answer(session, worry, user.id, body, now)
     return queries.create_answer_view(answer, user, user.id)
 
 

@@ -1,3 +1,4 @@
+from uuid import uuid4
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Literal
@@ -19,6 +20,8 @@ class WorryFeed(StrEnum):
 
 
 class WorryTextInput(ApiModel):
+    # Chosen by the app, so that a retry after a lost response posts nothing.
+    id: UUID = Field(default_factory=uuid4)
     text: Annotated[str, create_text_validator(MAX_SHORT_TEXT_CHARACTERS, is_multiline=True)]
 
 

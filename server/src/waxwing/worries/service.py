@@ -1,3 +1,5 @@
+from waxwing.core.idempotency import insert_once
+from waxwing.worries.schemas import WorryTextInput
 from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
@@ -51,10 +53,8 @@ async def lock_own_worry(session: AsyncSession, worry_id: UUID, user_id: UUID) -
     return worry
 
 
-async def create_worry(session: AsyncSession, author_id: UUID, text: str, now: datetime) -> Worry:
-    worry = Worry(author_id=author_id, text=text, created_at=now)
-    session.add(worry)
-    await session.flush()
+async def create_worry(session: AsyncSession, author_id: UUID, body: WorryTextInput, now: datetime) -> Worry:
+    worry, _ = await insert_once(session, Worry, {"id": body.id, "author_id": author_id}, text=body.text, created_at=now)
     return worry
 
 
@@ -75,15 +75,14 @@ async def refresh_answer_count(session: AsyncSession, worry_id: UUID) -> None:
     await session.execute(update(Worry).where(Worry.id == worry_id).values(answer_count=answer_count))
 
 
-async def create_answer(session: AsyncSession, worry: Worry, author_id: UUID, text: str, now: datetime) -> Answer:
+async def create_answer(session: AsyncSession, worry: Worry, author_id: UUID, body: WorryTextInput, now: datetime) -> Answer:
     is_by_worry_author = author_id == worry.author_id
     if worry.is_resolved and not is_by_worry_author:
         raise WorryResolvedError(f"worry_id={worry.id} is resolved")
-    answer = Answer(
-        worry_id=worry.id, author_id=author_id, is_by_worry_author=is_by_worry_author, text=text, created_at=now
-    )
-    session.add(answer)
-    await session.flush()
+    identity = {"id": body.id, "worry_id": worry.id, "author_id": author_id}
+    answer, is_new = await insert_once(session, Answer, identity, is_by_worry_author=is_by_worry_author, text=body.text, created_at=now)
+    if not is_new:
+        return answer
     await refresh_answer_count(session, worry.id)
     if is_by_worry_author:
         enqueue_worry_pushes(session, worry, await list_answerer_ids(session, worry.id), AUTHOR_REPLIED, now)
