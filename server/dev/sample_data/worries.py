@@ -1,4 +1,3 @@
-from waxwing.worries.schemas import WorryTextInput
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -10,7 +9,7 @@ from waxwing.orders.models import Order
 from waxwing.payments.outcomes import record_payment
 from waxwing.worries.models import Worry
 from waxwing.worries.rewards import create_reward_order
-from waxwing.worries.schemas import RewardItem
+from waxwing.worries.schemas import RewardItem, WorryTextInput
 from waxwing.worries.service import create_answer, create_worry
 
 ANSWER_INTERVAL = timedelta(minutes=25)

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.clients import get_error_code
-from tests.support.letters import create_draft, send_draft, send_letter
+from tests.support.letters import create_content, create_draft, put_draft, send_draft, send_letter
 from tests.support.media import generate_photo, upload_elements, upload_media
 from tests.support.money import create_envelope_item, create_paid_order, create_physical_item
 from waxwing.letters.models import RecipientKind
@@ -131,3 +131,28 @@ async def test_recipient_cannot_create_a_link(lena, mei):
 @pytest.mark.parametrize("method", ["GET", "PUT", "DELETE"])
 async def test_outsider_cannot_reach_the_link(outsider, letter_id, method):
     assert (await outsider.request(method, f"/letters/{letter_id}/link")).status_code == 404
+
+
+@pytest.fixture
+async def cancelled_draft_and_url(lena, clock):
+    """A letter that was scheduled for anyone with the link and then cancelled, and its link."""
+    letter_id = await send_letter(lena, recipient=ANYONE, send_at=clock.now() + timedelta(days=1))
+    url = await create_link(lena, letter_id)
+    return (await lena.post(f"/letters/{letter_id}/cancel")).json(), url
+
+
+async def test_earlier_link_does_not_show_a_readdressed_letter(lena, mei, anonymous, cancelled_draft_and_url):
+    draft, url = cancelled_draft_and_url
+    private_draft = (await put_draft(lena, create_content(to=mei), draft["id"], draft["revision"])).json()
+
+    (await send_draft(lena, private_draft)).raise_for_status()
+
+    assert (await anonymous.get(url)).status_code == 404
+
+
+async def test_link_works_again_when_its_letter_is_sent_again(lena, anonymous, cancelled_draft_and_url):
+    draft, url = cancelled_draft_and_url
+
+    (await send_draft(lena, draft)).raise_for_status()
+
+    assert (await anonymous.get(url)).status_code == 200

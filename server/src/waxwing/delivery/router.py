@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from waxwing.context import Context, DatabaseSession, Now
 from waxwing.delivery import sending
 from waxwing.delivery.schemas import SendInput, SendResult
-from waxwing.gallery.publishing import check_open_letter
+from waxwing.gallery.open_letters import check_open_letter
 from waxwing.letters.drafts import load_draft
 from waxwing.letters.schemas import Draft
 from waxwing.users.dependencies import CurrentUser

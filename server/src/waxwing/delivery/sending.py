@@ -11,10 +11,11 @@ from waxwing.core.limits import MAX_SCHEDULE_YEARS, MIN_SCHEDULE_MINUTES
 from waxwing.delivery import errors
 from waxwing.delivery.recipients import is_recipient_reachable
 from waxwing.delivery.service import deliver_letters
+from waxwing.letter_links.service import delete_link
 from waxwing.letters import service as letter_service
 from waxwing.letters.elements import ElementKind
 from waxwing.letters.errors import DraftConflictError
-from waxwing.letters.models import DELIVERED_STATES, EDITABLE_STATES, Letter, LetterState
+from waxwing.letters.models import DELIVERED_STATES, EDITABLE_STATES, Letter, LetterState, RecipientKind
 from waxwing.payments.letter_state import check_letter_orders
 from waxwing.payments.ordering import detach_letter_orders
 from waxwing.realtime.events import publish_event
@@ -31,6 +32,9 @@ async def send_letter(session: AsyncSession, sender_id: UUID, letter_id: UUID, r
     await check_sendable(session, letter, now)
     await check_letter_orders(session, letter, now)
 
+    # A link shared before a cancellation must not show a letter that has since been readdressed.
+    if letter.sent_revision is not None and letter.recipient_kind is not RecipientKind.LINK:
+        await delete_link(session, letter.id)
     is_immediate = letter.send_at is None
     letter_service.mark_scheduled(letter, now)
     if is_immediate:

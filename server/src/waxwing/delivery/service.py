@@ -11,7 +11,7 @@ from waxwing.core.database import create_uuid_array
 from waxwing.delivery.notices import announce_delivered_letters, announce_returned_letters
 from waxwing.delivery.recipients import is_recipient_reachable
 from waxwing.fulfillment.shipments import start_fulfillment
-from waxwing.gallery.publishing import publish_open_letters
+from waxwing.gallery.open_letters import publish_open_letters
 from waxwing.intimate_accounts import deliveries as account_deliveries
 from waxwing.letters import service as letter_service
 from waxwing.letters.models import Letter

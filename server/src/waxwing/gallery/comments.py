@@ -1,5 +1,3 @@
-from waxwing.core.idempotency import insert_once
-from waxwing.gallery.schemas import CommentInput
 from datetime import datetime
 from uuid import UUID
 
@@ -7,13 +5,14 @@ from sqlalchemy import ColumnElement, and_, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.core.errors import NotFoundError
+from waxwing.core.idempotency import insert_once
 from waxwing.core.pagination import Page, PageRequest, fetch_page
 from waxwing.core.text import LocalizedText
 from waxwing.core.visibility import Visibility
 from waxwing.friends.conditions import is_blocked_either_way
 from waxwing.gallery.models import Comment, GalleryPost
 from waxwing.gallery.posts import GALLERY_TOPIC, get_readable_post
-from waxwing.gallery.schemas import PostComment
+from waxwing.gallery.schemas import CommentInput, PostComment
 from waxwing.push.service import Push, PushCategory, enqueue_pushes
 from waxwing.realtime.events import publish_event
 from waxwing.users.models import User
@@ -57,7 +56,9 @@ async def get_readable_comment(session: AsyncSession, viewer_id: UUID, comment_i
     return comment
 
 
-async def create_comment(session: AsyncSession, author: User, post_id: UUID, body: CommentInput, now: datetime) -> Comment:
+async def create_comment(
+    session: AsyncSession, author: User, post_id: UUID, body: CommentInput, now: datetime
+) -> Comment:
     post = await get_readable_post(session, author.id, post_id)
     identity = {"id": body.id, "post_id": post_id, "author_id": author.id}
     comment, is_new = await insert_once(session, Comment, identity, text=body.text, created_at=now)

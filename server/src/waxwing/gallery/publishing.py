@@ -1,16 +1,13 @@
 """How a letter enters and leaves the gallery."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import any_, or_, select
+from sqlalchemy import or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.context import AppContext
-from waxwing.core.database import create_uuid_array
 from waxwing.core.errors import NotFoundError
-from waxwing.core.limits import MAX_TITLE_CHARACTERS
 from waxwing.core.text import LocalizedText, count_characters
 from waxwing.core.visibility import Visibility
 from waxwing.friends.conditions import is_blocked_either_way
@@ -20,7 +17,7 @@ from waxwing.gallery.posts import GALLERY_TOPIC, get_post_letter
 from waxwing.gallery.schemas import PostInput, Publication
 from waxwing.letters.content import MAX_EXCERPT_CHARACTERS, load_body
 from waxwing.letters.elements import PhotoElement, extract_plain_text
-from waxwing.letters.models import DELIVERED_STATES, EDITABLE_STATES, Letter, RecipientKind
+from waxwing.letters.models import DELIVERED_STATES, Letter, RecipientKind
 from waxwing.letters.service import lock_own_letter
 from waxwing.push.service import Push, PushCategory, enqueue_pushes
 from waxwing.realtime.events import publish_event
@@ -46,8 +43,8 @@ def create_excerpt(letter: Letter, title: str) -> str:
     return f"{excerpt.rstrip()}…" if is_truncated else excerpt
 
 
-def is_publication_barred(post: GalleryPost) -> bool:
-    return post.is_taken_down or post.visibility is not Visibility.VISIBLE
+def is_publication_barred(letter: Letter, post: GalleryPost | None) -> bool:
+    return letter.is_removed or (post is not None and (post.is_taken_down or post.visibility is not Visibility.VISIBLE))
 
 
 async def publish_letter(
@@ -58,8 +55,8 @@ async def publish_letter(
     if letter.state not in DELIVERED_STATES:
         raise LetterNotDeliveredError(f"letter_id={letter_id} has state={letter.state}")
     post = await session.scalar(select(GalleryPost).filter_by(letter_id=letter_id).with_for_update(key_share=True))
-    if post and is_publication_barred(post):
-        raise PublicationBarredError(f"post_id={post.id} was taken down or hidden")
+    if is_publication_barred(letter, post):
+        raise PublicationBarredError(f"letter_id={letter_id} or its post was taken down or hidden")
     if post and post.withdrawn_at is None:
         return post
     letter_text = await load_public_text(session, letter)
@@ -87,36 +84,6 @@ async def notify_recipient(session: AsyncSession, author: User, letter: Letter, 
         enqueue_pushes(session, [Push(recipient_id, PushCategory.LETTERS, LETTER_PUBLISHED_TEXT, path, values)], now)
 
 
-async def check_open_letter(context: AppContext, session: AsyncSession, author: User, letter_id: UUID) -> None:
-    """Apply the rules for public text to a draft that is addressed to the gallery. The draft stays locked."""
-    letter = await lock_own_letter(session, author.id, letter_id)
-    if letter.recipient_kind is RecipientKind.OPEN and letter.state in EDITABLE_STATES:
-        await check_public_posting(context, author, await load_public_text(session, letter))
-
-
-async def publish_open_letters(session: AsyncSession, letter_ids: Sequence[UUID], now: datetime) -> None:
-    """Create a post for each open letter among the newly delivered letter_ids."""
-    statement = select(Letter).where(
-        Letter.id == any_(create_uuid_array(letter_ids)), Letter.recipient_kind == RecipientKind.OPEN
-    )
-    letters = (await session.scalars(statement)).all()
-    for letter in letters:
-        # A first line that was cut at the limit is a paragraph, not a title.
-        title = letter.title if count_characters(letter.title) < MAX_TITLE_CHARACTERS else ""
-        session.add(
-            GalleryPost(
-                kind=PostKind.OPEN_LETTER,
-                letter_id=letter.id,
-                author_id=letter.sender_id,
-                title=title,
-                excerpt=create_excerpt(letter, title),
-                stamp=letter.stamp,
-                published_at=now,
-            )
-        )
-    await publish_event(session, [letter.sender_id for letter in letters], GALLERY_TOPIC)
-
-
 async def withdraw_post(session: AsyncSession, user_id: UUID, post_id: UUID, now: datetime) -> None:
     """Withdraw a post as its author, or take it down for good as the recipient of its letter."""
     post = await session.get(GalleryPost, post_id, with_for_update={"key_share": True})
@@ -126,6 +93,12 @@ async def withdraw_post(session: AsyncSession, user_id: UUID, post_id: UUID, now
     post.withdrawn_at = post.withdrawn_at or now
     post.is_taken_down = post.is_taken_down or user_id != letter.sender_id
     await publish_event(session, [letter.sender_id, user_id], GALLERY_TOPIC)
+
+
+async def withdraw_letter_post(session: AsyncSession, letter_id: UUID, now: datetime) -> None:
+    await session.execute(
+        update(GalleryPost).filter_by(letter_id=letter_id, withdrawn_at=None).values(withdrawn_at=now)
+    )
 
 
 async def get_publication(session: AsyncSession, user_id: UUID, letter_id: UUID) -> Publication:
@@ -141,8 +114,9 @@ async def get_publication(session: AsyncSession, user_id: UUID, letter_id: UUID)
     post = await session.scalar(select(GalleryPost).filter_by(letter_id=letter_id))
     if post and post.withdrawn_at is None and post.visibility is not Visibility.REMOVED:
         return Publication(post_id=post.id, can_publish=False)
-    is_barred = post is not None and is_publication_barred(post)
-    return Publication(post_id=None, can_publish=letter.sender_id == user_id and not is_barred)
+    return Publication(
+        post_id=None, can_publish=letter.sender_id == user_id and not is_publication_barred(letter, post)
+    )
 
 
 async def set_post_visibility(session: AsyncSession, post_id: UUID, visibility: Visibility) -> None:

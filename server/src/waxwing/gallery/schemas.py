@@ -1,8 +1,7 @@
-from uuid import uuid4
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 

@@ -94,4 +94,7 @@ async def restore_letter(session: AsyncSession, user_id: UUID, account_id: UUID,
     entry = await get_entry(session, account_id, entry_id)
     if entry.letter_id is None:
         raise NotFoundError(f"entry_id={entry_id} has kind={entry.kind} and no letter")
-    await mailbox.restore_mailbox_entry(session, user_id, await session.get_one(Letter, entry.letter_id))
+    letter = await session.get_one(Letter, entry.letter_id)
+    if letter.is_removed and letter.sender_id != user_id:
+        raise NotFoundError(f"letter_id={letter.id} was removed by a moderator")
+    await mailbox.restore_mailbox_entry(session, user_id, letter)

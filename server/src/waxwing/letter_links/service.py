@@ -1,7 +1,7 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -53,6 +53,8 @@ async def get_link_status(
     session: AsyncSession, settings: Settings, user_id: UUID, letter_id: UUID
 ) -> LetterLinkStatus:
     letter = await get_sent_letter(session, user_id, letter_id)
+    if letter.is_removed:
+        return LetterLinkStatus(is_active=False, is_taken_down=True, url=None)
     link = await session.get(LetterLink, letter_id)
     token = link.token if link else None
     return LetterLinkStatus(
@@ -66,9 +68,9 @@ async def create_link(session: AsyncSession, settings: Settings, user_id: UUID, 
     letter = await get_sent_letter(session, user_id, letter_id)
     if letter.sender_id != user_id:
         raise ForbiddenError(f"only the writer of letter_id={letter_id} can create its link")
-    url = await ensure_link_url(session, settings, letter_id)
+    url = None if letter.is_removed else await ensure_link_url(session, settings, letter_id)
     if url is None:
-        raise LinkTakenDownError(f"the recipient of letter_id={letter_id} took its link down")
+        raise LinkTakenDownError(f"the link of letter_id={letter_id} was taken down")
     return LetterLinkStatus(is_active=True, is_taken_down=False, url=url)
 
 
@@ -79,8 +81,16 @@ async def revoke_link(session: AsyncSession, user_id: UUID, letter_id: UUID) -> 
         link.is_taken_down = link.is_taken_down or letter.sender_id != user_id
 
 
+async def delete_link(session: AsyncSession, letter_id: UUID) -> None:
+    await session.execute(delete(LetterLink).filter_by(letter_id=letter_id))
+
+
 async def find_linked_letter(session: AsyncSession, token: str) -> Letter | None:
-    """Return the scheduled or delivered letter of token. A letter that is back in Drafts has no page."""
-    statement = select(Letter).join(LetterLink).where(LetterLink.token == token, Letter.state.not_in(EDITABLE_STATES))
+    """Return the scheduled or delivered letter of token. A letter that is removed or back in Drafts has no page."""
+    statement = (
+        select(Letter)
+        .join(LetterLink)
+        .where(LetterLink.token == token, Letter.state.not_in(EDITABLE_STATES), ~Letter.is_removed)
+    )
     letter: Letter | None = await session.scalar(statement)
     return letter

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, func, select, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, false, func, select, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
@@ -71,6 +71,8 @@ class Letter(Entity):
     sent_revision: Mapped[int | None]
     # Set when delivery returned the letter to Drafts because its recipient was gone.
     is_undeliverable: Mapped[bool] = mapped_column(default=False)
+    # Set while a moderator has removed the letter. Only its writer can read it then.
+    is_removed: Mapped[bool] = mapped_column(server_default=false())
 
     # Derived from the elements, so that lists need not load them.
     title: Mapped[str]

@@ -30,12 +30,19 @@ FILTER_CONDITIONS: dict[CaseFilter, ColumnElement[bool]] = {
 IS_BODY_REVIEWABLE = ModerationCase.state != ReportState.DISMISSED
 
 
-async def list_cases(session: AsyncSession, case_filter: CaseFilter, page: PageRequest) -> Page[CaseSummary]:
+def is_reviewable_by(moderator_id: UUID) -> ColumnElement[bool]:
+    """Return the SQL condition that a case is not about moderator_id, who may neither see nor decide such a case."""
+    return ModerationCase.author_id.is_distinct_from(moderator_id)
+
+
+async def list_cases(
+    session: AsyncSession, moderator_id: UUID, case_filter: CaseFilter, page: PageRequest
+) -> Page[CaseSummary]:
     """Return open cases with the most reporters first, and other cases with the latest change first."""
     statement = (
         select(ModerationCase, User)
         .outerjoin(User, and_(User.id == ModerationCase.author_id, ~ModerationCase.is_author_anonymous))
-        .where(FILTER_CONDITIONS[case_filter])
+        .where(FILTER_CONDITIONS[case_filter], is_reviewable_by(moderator_id))
     )
     priority_columns = [ModerationCase.reporter_count] if case_filter is CaseFilter.OPEN else []
     sort_columns = (*priority_columns, ModerationCase.updated_at, ModerationCase.id)

@@ -25,11 +25,12 @@ router = APIRouter(prefix="/moderation", dependencies=[Depends(check_moderator_r
 
 @router.get("/cases")
 async def list_cases(
+    user: CurrentUser,
     session: DatabaseSession,
     page: Pagination,
     case_filter: Annotated[CaseFilter, Query(alias="filter")] = CaseFilter.OPEN,
 ) -> Page[CaseSummary]:
-    return await cases.list_cases(session, case_filter, page)
+    return await cases.list_cases(session, user.id, case_filter, page)
 
 
 @router.get("/cases/{case_id}/letter")

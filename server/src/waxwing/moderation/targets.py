@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.core.database import Entity
@@ -13,6 +12,7 @@ from waxwing.core.visibility import Visibility
 from waxwing.gallery.comments import set_comment_visibility
 from waxwing.gallery.models import Comment, GalleryPost
 from waxwing.gallery.publishing import set_post_visibility
+from waxwing.letters.mailbox import restore_mailbox_entry
 from waxwing.letters.models import Letter, MailboxEntry
 from waxwing.letters.service import LETTERS_TOPIC
 from waxwing.moderation import reported_content as loaders
@@ -27,19 +27,15 @@ from waxwing.worries.service import set_answer_visibility, set_worry_visibility
 
 
 async def set_letter_visibility(session: AsyncSession, letter_id: UUID, visibility: Visibility) -> None:
-    """Take a letter out of its recipient's Mailbox, or put it back. Its writer keeps their copy."""
-    letter = await session.get_one(Letter, letter_id)
+    """Take a letter from its recipient and its link page, or put it back. Its writer keeps their copy."""
+    letter = await session.get_one(Letter, letter_id, with_for_update={"key_share": True})
+    letter.is_removed = visibility is not Visibility.VISIBLE
     if letter.recipient_user_id is None:
         return
-    entry_key = {"letter_id": letter_id, "user_id": letter.recipient_user_id}
-    if visibility is Visibility.VISIBLE:
-        await session.execute(
-            insert(MailboxEntry)
-            .values(**entry_key, is_sent=False, is_received=True, is_unread=False, delivered_at=letter.delivered_at)
-            .on_conflict_do_nothing()
-        )
+    if letter.is_removed:
+        await session.execute(delete(MailboxEntry).filter_by(letter_id=letter_id, user_id=letter.recipient_user_id))
     else:
-        await session.execute(delete(MailboxEntry).filter_by(**entry_key))
+        await restore_mailbox_entry(session, letter.recipient_user_id, letter)
     await publish_event(session, [letter.recipient_user_id], LETTERS_TOPIC)
 
 

@@ -1,13 +1,12 @@
-from sqlalchemy import exists
-from waxwing.core.pagination import MAX_PAGE_SIZE
 from datetime import datetime
 from secrets import SystemRandom
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.core.errors import NotFoundError, UnauthorizedError
+from waxwing.core.pagination import MAX_PAGE_SIZE
 from waxwing.core.text import LocalizedText
 from waxwing.orders.models import Order
 from waxwing.push.service import Push, PushCategory, enqueue_pushes

@@ -1,12 +1,10 @@
-from waxwing.core.idempotency import insert_once
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists, func, select, update
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waxwing.core.errors import InvalidRequestError
+from waxwing.core.idempotency import insert_once
 from waxwing.core.text import LocalizedText
 from waxwing.core.visibility import Visibility
 from waxwing.friends.conditions import is_blocked_either_way
@@ -26,7 +24,9 @@ async def send_message(
     """Store a message. A repeated message_id returns the stored message and notifies nobody."""
     room = await lock_room(session, room_id, author.id)
     identity = {"id": message_id, "room_id": room.id, "author_id": author.id}
-    message, is_new = await insert_once(session, RoomMessage, identity, sequence=room.last_sequence + 1, text=text, created_at=now)
+    message, is_new = await insert_once(
+        session, RoomMessage, identity, sequence=room.last_sequence + 1, text=text, created_at=now
+    )
     if not is_new:
         return message
     room.last_sequence = message.sequence

@@ -1,5 +1,3 @@
-from waxwing.core.idempotency import insert_once
-from waxwing.worries.schemas import WorryTextInput
 from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
@@ -9,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.core.errors import NotFoundError
+from waxwing.core.idempotency import insert_once
 from waxwing.core.text import LocalizedText
 from waxwing.core.visibility import Visibility
 from waxwing.push.service import Push, PushCategory, enqueue_pushes
@@ -16,6 +15,7 @@ from waxwing.realtime.events import publish_event
 from waxwing.worries.errors import WorryResolvedError
 from waxwing.worries.models import Answer, HiddenWorry, Worry
 from waxwing.worries.queries import get_visible_worry
+from waxwing.worries.schemas import WorryTextInput
 
 WORRIES_TOPIC = "worries"
 
@@ -54,7 +54,9 @@ async def lock_own_worry(session: AsyncSession, worry_id: UUID, user_id: UUID) -
 
 
 async def create_worry(session: AsyncSession, author_id: UUID, body: WorryTextInput, now: datetime) -> Worry:
-    worry, _ = await insert_once(session, Worry, {"id": body.id, "author_id": author_id}, text=body.text, created_at=now)
+    worry, _ = await insert_once(
+        session, Worry, {"id": body.id, "author_id": author_id}, text=body.text, created_at=now
+    )
     return worry
 
 
@@ -75,12 +77,16 @@ async def refresh_answer_count(session: AsyncSession, worry_id: UUID) -> None:
     await session.execute(update(Worry).where(Worry.id == worry_id).values(answer_count=answer_count))
 
 
-async def create_answer(session: AsyncSession, worry: Worry, author_id: UUID, body: WorryTextInput, now: datetime) -> Answer:
+async def create_answer(
+    session: AsyncSession, worry: Worry, author_id: UUID, body: WorryTextInput, now: datetime
+) -> Answer:
     is_by_worry_author = author_id == worry.author_id
     if worry.is_resolved and not is_by_worry_author:
         raise WorryResolvedError(f"worry_id={worry.id} is resolved")
     identity = {"id": body.id, "worry_id": worry.id, "author_id": author_id}
-    answer, is_new = await insert_once(session, Answer, identity, is_by_worry_author=is_by_worry_author, text=body.text, created_at=now)
+    answer, is_new = await insert_once(
+        session, Answer, identity, is_by_worry_author=is_by_worry_author, text=body.text, created_at=now
+    )
     if not is_new:
         return answer
     await refresh_answer_count(session, worry.id)

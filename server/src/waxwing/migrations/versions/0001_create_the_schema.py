@@ -330,6 +330,7 @@ def upgrade() -> None:
         sa.Column("content_revision", sa.Integer(), server_default="0", nullable=False),
         sa.Column("sent_revision", sa.Integer(), nullable=True),
         sa.Column("is_undeliverable", sa.Boolean(), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("excerpt", sa.Text(), nullable=False),
         sa.Column("element_kinds", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -1100,6 +1101,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_red_envelope_claimants_user_id")),
         sa.PrimaryKeyConstraint("envelope_id", "user_id", name=op.f("pk_red_envelope_claimants")),
     )
+    op.create_index(op.f("ix_red_envelope_claimants_user_id"), "red_envelope_claimants", ["user_id"], unique=False)
     op.create_table(
         "red_envelope_claims",
         sa.Column("envelope_id", sa.Uuid(), nullable=False),

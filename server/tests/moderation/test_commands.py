@@ -2,6 +2,7 @@ import asyncio
 
 from typer.testing import CliRunner
 
+from tests.support.moderation import decide_first_case, post_report
 from waxwing.cli import cli
 
 
@@ -21,3 +22,12 @@ async def test_set_role_fails_for_an_unknown_id(database_url, environment):
     result = await run_command(database_url, "set-role", "AAAA-AAAA", "moderator")
 
     assert result.exit_code == 2
+
+
+async def test_moderation_log_names_the_moderator_action_and_target(database_url, outsider, moderator, post_id):
+    await post_report(outsider, "post", post_id)
+    await decide_first_case(moderator, "remove")
+
+    result = await run_command(database_url, "moderation-log")
+
+    assert result.stdout.endswith(f" {moderator.user.public_id} remove post {post_id}\n")
