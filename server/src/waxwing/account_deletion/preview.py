@@ -46,7 +46,8 @@ async def list_blockers(session: AsyncSession, user_id: UUID) -> list[DeletionBl
 
 async def sum_refundable_cents(session: AsyncSession, user_id: UUID) -> int:
     statement = select(func.sum(Order.amount_cents)).join(Letter, Letter.id == Order.letter_id)
-    return await session.scalar(statement.where(is_undelivered_letter_of(user_id), Order.state == OrderState.PAID)) or 0
+    is_own_paid_order = (Order.user_id == user_id) & (Order.state == OrderState.PAID)
+    return await session.scalar(statement.where(is_own_paid_order, is_undelivered_letter_of(user_id))) or 0
 
 
 async def get_preview(session: AsyncSession, user_id: UUID) -> DeletionPreview:

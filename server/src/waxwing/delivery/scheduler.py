@@ -12,7 +12,7 @@ from waxwing.letters.models import Letter, LetterState
 
 logger = structlog.get_logger()
 
-BATCH_SIZE = 1000
+BATCH_SIZE = 2000
 
 
 def select_due_letter_ids(now: datetime) -> Select[UUID]:

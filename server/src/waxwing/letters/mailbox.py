@@ -149,6 +149,10 @@ async def count_unread_letters(session: AsyncSession, user_id: UUID) -> int:
 
 async def count_mailbox_letters(session: AsyncSession, user_id: UUID) -> tuple[int, int]:
     """Return the number of sent and of received letters."""
-    statement = select(func.count().filter(MailboxEntry.is_sent), func.count().filter(MailboxEntry.is_received))
-    sent_count, received_count = (await session.execute(statement.where(MailboxEntry.user_id == user_id))).one()
+    # Each count reads only its own partial index, and no table row.
+    counts = [
+        select(func.count()).where(MailboxEntry.user_id == user_id, condition).scalar_subquery()
+        for condition in (MailboxEntry.is_sent, MailboxEntry.is_received)
+    ]
+    sent_count, received_count = (await session.execute(select(*counts))).one()
     return sent_count, received_count

@@ -3,24 +3,28 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from waxwing.context import DatabaseSession, Now
+from waxwing.context import Context, DatabaseSession, Now
 from waxwing.core.limits import MAX_SEARCH_CHARACTERS
 from waxwing.core.pagination import Page, Pagination
 from waxwing.letters import mailbox, search, service
 from waxwing.letters.schemas import LetterDetail, LetterSummary, MailboxFilter, UnreadCount
-from waxwing.users.dependencies import CurrentUser
+from waxwing.users.dependencies import CurrentUser, UserSessionId
+from waxwing.users.sessions import get_session_user
 
 router = APIRouter(tags=[service.LETTERS_TOPIC])
 
 
+# The busiest route. The transaction of DatabaseSession would add a fifth to its CPU time.
 @router.get("/mailbox")
 async def list_mailbox(
-    user: CurrentUser,
-    session: DatabaseSession,
+    user_session_id: UserSessionId,
+    context: Context,
     page: Pagination,
     mailbox_filter: Annotated[MailboxFilter, Query(alias="filter")] = MailboxFilter.ALL,
 ) -> Page[LetterSummary]:
-    return await mailbox.list_mailbox(session, user.id, mailbox_filter, page)
+    async with context.autocommit_session_factory() as session:
+        user = await get_session_user(session, user_session_id)
+        return await mailbox.list_mailbox(session, user.id, mailbox_filter, page)
 
 
 @router.get("/mailbox/unread-count")

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Text, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 CHANNEL = "waxwing_events"
@@ -24,7 +24,10 @@ async def publish_event(
 ) -> None:
     """Send an event to the connected apps of user_ids when session commits."""
     unique_ids = list(set(user_ids))
-    for start in range(0, len(unique_ids), MAX_USER_IDS_PER_NOTIFICATION):
-        batch = unique_ids[start : start + MAX_USER_IDS_PER_NOTIFICATION]
-        notification = Notification(user_ids=batch, topic=topic, resource_id=resource_id)
-        await session.execute(select(func.pg_notify(CHANNEL, notification.model_dump_json())))
+    batches = [
+        unique_ids[start : start + MAX_USER_IDS_PER_NOTIFICATION]
+        for start in range(0, len(unique_ids), MAX_USER_IDS_PER_NOTIFICATION)
+    ]
+    payloads = [Notification(user_ids=ids, topic=topic, resource_id=resource_id).model_dump_json() for ids in batches]
+    if payloads:
+        await session.execute(select(func.pg_notify(CHANNEL, func.unnest(literal(payloads, ARRAY(Text))))))
