@@ -36,6 +36,16 @@ it('limits the selection to the free photo count', async () => {
   );
 });
 
+it('asks the library for a representation that ImageManipulator can decode', async () => {
+  pickFromLibrary();
+
+  await expoMediaPicker.pickPhotos('library', 1);
+
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+  );
+});
+
 it('returns nothing when the user cancels', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED);
 

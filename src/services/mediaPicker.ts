@@ -57,6 +57,8 @@ export const expoMediaPicker: MediaPicker = {
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
       orderedSelection: true,
+      // iOS otherwise returns the original file, and ImageManipulator rejects a 10-bit HEIC such as an HDR screenshot.
+      preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
     const photos: PickedFile[] = [];
     // In sequence, because each decoded 12-megapixel photo takes 48 MB.

@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { countCharacters } from '@/lib/text';
-import { createThemedStyles, radii, spacing, textStyles, useAppTheme } from '@/theme';
+import { createThemedStyles, getSelectionColors, radii, spacing, textStyles, useAppTheme } from '@/theme';
 
 import { FieldMessage } from './FieldMessage';
 
@@ -34,7 +34,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
-  const { colors } = useAppTheme();
+  const theme = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = characterLimit ? countCharacters(inputProps.value?.trim() ?? '') : 0;
 
@@ -50,8 +50,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
+          placeholderTextColor={theme.colors.onSurfaceVariant}
+          {...getSelectionColors(theme)}
           style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
           onFocus={(event) => {
             setIsFocused(true);

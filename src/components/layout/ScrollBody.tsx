@@ -1,13 +1,15 @@
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
+
+import { KeyboardScrollView } from './KeyboardScrollView';
 
 /** The scrolling content of a screen, between the gutters. */
 export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
+    <KeyboardScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.gutter }, contentContainerStyle]}
       {...props}

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
+import { spyOnAndroidBack } from '@test/androidBack';
 import { renderWithProviders } from '@test/renderWithProviders';
 
 import { CodeForm } from './CodeForm';
@@ -31,4 +32,14 @@ it('disables resending during the countdown', () => {
   pasteCode('', jest.fn());
 
   expect(screen.getByRole('button', { name: 'Send a new code in 0:30' })).toBeDisabled();
+});
+
+it("returns to the contact step on Android's back button", () => {
+  const pressBack = spyOnAndroidBack();
+  const onEditContact = jest.fn();
+  renderWithProviders(<CodeForm contact={contact} submitCode={jest.fn()} onEditContact={onEditContact} />);
+
+  pressBack();
+
+  expect(onEditContact).toHaveBeenCalledTimes(1);
 });

@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { PageTitle } from '@/components/layout/PageTitle';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useCountdown } from '@/hooks/useCountdown';
 import { getCurrentLanguage } from '@/i18n';
 import { formatMinutesAndSeconds } from '@/lib/duration';
@@ -32,6 +33,7 @@ export function CodeForm({ contact, submitCode, onEditContact }: CodeFormProps) 
   const [cooldownSeconds, startCooldown] = useCountdown(SIGN_IN_CODE_RESEND_SECONDS);
   const { mutation: requestCode, waitSeconds } = useRequestCode();
   const resendSeconds = Math.max(cooldownSeconds, waitSeconds);
+  useAndroidBack(onEditContact);
   const verification = useMutation({
     mutationFn: (typedCode: string) => submitCode({ contact, code: typedCode }),
     meta: { isErrorInline: true },

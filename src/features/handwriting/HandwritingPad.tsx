@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,7 +37,8 @@ interface HandwritingPadProps {
 
 /** A full-screen pad that is open while it is mounted. */
 export function HandwritingPad(props: HandwritingPadProps) {
-  useEffect(() => Keyboard.dismiss(), []);
+  // React Native's Keyboard.dismiss() does not know the rich-text editor.
+  useEffect(() => void KeyboardController.dismiss(), []);
   return (
     <Portal>
       <PadContent {...props} />

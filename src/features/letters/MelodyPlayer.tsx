@@ -21,7 +21,10 @@ export function MelodyPlayer({ isMuted }: { isMuted: boolean }) {
 
   useEffect(() => {
     // Pausing is not the cleanup function, because useAudioPlayer releases the player first on unmount.
-    if (!shouldPlay) return player.pause();
+    if (!shouldPlay) {
+      player.pause();
+      return;
+    }
     let isCurrent = true;
     activateAmbientSession().then(
       () => {

@@ -46,6 +46,12 @@ describe('formatMoney', () => {
     expect(formatMoney(123450, 'CNY', 'en')).toBe('¥1,234.50');
   });
 
+  it('removes the region that Hermes puts before the symbol', () => {
+    jest.spyOn(Number.prototype, 'toLocaleString').mockReturnValueOnce('CN¥5.20');
+
+    expect(formatMoney(520, 'CNY', 'en')).toBe('¥5.20');
+  });
+
   it('shows a bare number while the currency is unknown', () => {
     expect(formatMoney(520, undefined, 'zh')).toBe('5.20');
   });

@@ -1,6 +1,7 @@
 const CENTS_PER_UNIT = 100;
 const AMOUNT_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 const CURRENCY_SYMBOL_PATTERN = /^[¥$€£]|[¥$€£元]$/g;
+const SYMBOL_REGION_PATTERN = /[A-Z]{1,2}(?=[¥$£])/;
 
 export type AmountError = 'empty' | 'notANumber' | 'separator' | 'tooPrecise' | 'tooSmall' | 'tooLarge';
 
@@ -32,9 +33,11 @@ export function formatMoney(cents: number, currency: string | undefined, languag
   const currencyOptions: Intl.NumberFormatOptions = currency
     ? { style: 'currency', currency, currencyDisplay: 'narrowSymbol' }
     : {};
-  return (cents / CENTS_PER_UNIT).toLocaleString(language, {
+  const text = (cents / CENTS_PER_UNIT).toLocaleString(language, {
     ...currencyOptions,
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
   });
+  // Hermes treats `narrowSymbol` as `symbol`, and gives `CN¥` for `¥`.
+  return text.replace(SYMBOL_REGION_PATTERN, '');
 }

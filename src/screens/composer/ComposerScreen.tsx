@@ -1,5 +1,7 @@
-import { Stack } from 'expo-router';
+import { Stack, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Screen } from '@/components/layout/Screen';
 import { selectDraft } from '@/features/drafts/draftsSlice';
@@ -15,6 +17,8 @@ export function ComposerScreen() {
   const draftId = useComposerDraft();
   const hasDraft = useAppSelector((state) => selectDraft(state, draftId)?.isDeleted === false);
   const { send, cancelSend, attempt } = useSendDraft(draftId);
+  // React Native does not know the rich-text editor, so it would leave the keyboard open over the next screen.
+  useFocusEffect(useCallback(() => () => void KeyboardController.dismiss(), []));
 
   return (
     <Screen background="surfaceVariant">

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -33,10 +32,7 @@ export function ComposerTopBar({ draftId, onSend }: { draftId: string; onSend():
     return !draft || isBlank(draft);
   });
 
-  const openPreview = () => {
-    void KeyboardController.dismiss();
-    router.push({ pathname: '/preview', params: { draftId } });
-  };
+  const openPreview = () => router.push({ pathname: '/preview', params: { draftId } });
 
   return (
     <View style={styles.bar}>

@@ -1,9 +1,11 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { type KeyboardAwareScrollViewRef, KeyboardController } from 'react-native-keyboard-controller';
 
 import type { DraftContent, Recipient } from '@/api/generated/types.gen';
 import { useToast } from '@/components/feedback/ToastProvider';
+import { KeyboardScrollView } from '@/components/layout/KeyboardScrollView';
 import { getScheduleError } from '@/features/composer/schedule';
 import { selectDraft } from '@/features/drafts/draftsSlice';
 import { useDraftField } from '@/features/drafts/hooks';
@@ -42,7 +44,7 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
   const runBeforeSend = useBeforeSend(draftId);
   const [openSheet, setOpenSheet] = useState<'recipient' | 'schedule' | 'stationery' | 'openLetter' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   // The offset leaves out the paper's header, which keeps the lines above the attachment in view.
   const scrollToAttachment = useCallback((offsetY: number) => scrollRef.current?.scrollTo({ y: offsetY }), []);
 
@@ -52,6 +54,7 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
   };
 
   const sendContent = async (content: DraftContent) => {
+    void KeyboardController.dismiss();
     if (await runBeforeSend()) onSend(content);
   };
 
@@ -76,7 +79,7 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
     <>
       <ComposerTopBar draftId={draftId} onSend={() => void validateAndSend()} />
       <DraftNotices draftId={draftId} />
-      <ScrollView
+      <KeyboardScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="always"
         keyboardDismissMode="interactive"
@@ -90,7 +93,7 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
           />
           <ElementList draftId={draftId} registry={textEditors.registry} onAttachmentAdded={scrollToAttachment} />
         </PaperSurface>
-      </ScrollView>
+      </KeyboardScrollView>
       <ComposerToolbar draftId={draftId} textEditors={textEditors} />
       {openSheet === 'recipient' && (
         <RecipientSheet draftId={draftId} onSelected={finishRecipientChoice} onClose={closeSheet} />

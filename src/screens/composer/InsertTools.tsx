@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { MAX_LETTER_AUDIO_SECONDS, MAX_LETTER_PHOTOS, MAX_LETTER_VIDEO_SECONDS } from '@/api/generated/limits';
 import { useToast } from '@/components/feedback/ToastProvider';
@@ -44,11 +43,6 @@ export function InsertTools({ draftId, anchorId, onAdded }: InsertToolsProps) {
     };
     showToast(messages[kind], 'error');
   };
-  const openHandwritingPad = () => {
-    // React Native's Keyboard.dismiss() does not know the rich-text editor.
-    void KeyboardController.dismiss();
-    setOpenTool('handwriting');
-  };
   const choosePhotos = async (source: MediaSource) => addPhotos(await pickPhotos(source, getCapacity().photo));
   const chooseVideo = async (source: MediaSource) => {
     const video = await pickVideo(source, getCapacity().video);
@@ -57,7 +51,11 @@ export function InsertTools({ draftId, anchorId, onAdded }: InsertToolsProps) {
 
   return (
     <>
-      <ToolButton icon="brush-outline" label={t('composer.tools.handwrite')} onPress={openHandwritingPad} />
+      <ToolButton
+        icon="brush-outline"
+        label={t('composer.tools.handwrite')}
+        onPress={() => setOpenTool('handwriting')}
+      />
       <ToolButton
         icon="image-outline"
         label={t('composer.tools.photo')}

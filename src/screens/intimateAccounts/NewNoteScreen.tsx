@@ -11,7 +11,7 @@ import { createTextSchema } from '@/components/form/textSchema';
 import { Text } from '@/components/Text';
 import { PaperSurface } from '@/features/stationery/PaperSurface';
 import { countCharacters } from '@/lib/text';
-import { fonts, lightTheme, spacing, textStyles } from '@/theme';
+import { fonts, getSelectionColors, lightTheme, spacing, textStyles } from '@/theme';
 
 import { EntryFormLayout } from './EntryFormLayout';
 
@@ -54,7 +54,7 @@ export function NewNoteScreen() {
             aria-label={t('intimate.entry.note')}
             placeholder={t('intimate.entry.notePlaceholder')}
             placeholderTextColor={lightTheme.colors.onSurfaceVariant}
-            selectionColor={lightTheme.colors.primary}
+            {...getSelectionColors(lightTheme)}
             maxFontSizeMultiplier={2}
             value={value}
             onChangeText={onChange}

@@ -12,11 +12,12 @@ import { formatEditorHtml, parseEditorHtml } from '@/features/composer/richTextH
 import { selectDraft } from '@/features/drafts/draftsSlice';
 import { updateText } from '@/features/drafts/draftThunks';
 import { useAppStore } from '@/hooks/useAppStore';
-import { lightTheme, spacing, textStyles } from '@/theme';
+import { getSelectionColors, lightTheme, spacing, textStyles } from '@/theme';
 
 import type { EditorRegistry } from '../useTextEditors';
 
 const { colors } = lightTheme;
+const { cursorColor, selectionColor } = getSelectionColors(lightTheme);
 const INPUT_STYLE: EnrichedInputStyle = { ...textStyles.letter, color: colors.onSurface, minHeight: 29 };
 // The last editor fills the rest of the paper, so that a tap anywhere there starts typing.
 const LAST_INPUT_STYLE: EnrichedInputStyle = { ...INPUT_STYLE, flexGrow: 1, minHeight: 88 };
@@ -69,7 +70,8 @@ export const TextEditor = memo(function TextEditor({
       ref={editorRef}
       accessibilityLabel={t('composer.textLabel')}
       placeholderTextColor={colors.onSurfaceVariant}
-      cursorColor={colors.primary}
+      cursorColor={cursorColor}
+      selectionColor={selectionColor}
       scrollEnabled={false}
       linkRegex={null}
       mentionIndicators={[]}
