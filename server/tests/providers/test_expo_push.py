@@ -54,3 +54,17 @@ async def test_receipts_name_the_unregistered_tickets():
     service = create_service(lambda _: httpx.Response(200, json={"data": {"a": {"status": "ok"}, "b": UNREGISTERED}}))
 
     assert await service.find_unregistered_tickets(["a", "b"]) == ["b"]
+
+
+async def test_token_of_another_project_does_not_drop_the_batch():
+    details = {"@waxwing/app": ["token-0"], "@other/app": ["token-1"]}
+
+    def refuse_mixed_batch(request):
+        [message, *other_messages] = json.loads(request.content)
+        if other_messages:
+            return httpx.Response(400, json={"errors": [{"code": "PUSH_TOO_MANY_EXPERIENCE_IDS", "details": details}]})
+        return httpx.Response(200, json={"data": [{"status": "ok", "id": message["to"]}]})
+
+    outcome = await create_service(refuse_mixed_batch).send_messages(create_messages(2))
+
+    assert list(outcome.tokens_by_ticket_id) == ["token-0", "token-1"]

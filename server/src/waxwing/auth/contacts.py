@@ -1,4 +1,3 @@
-import unicodedata
 from dataclasses import dataclass
 from enum import StrEnum
 
@@ -6,6 +5,7 @@ import phonenumbers
 from email_validator import EmailNotValidError, validate_email
 
 from waxwing.auth.errors import InvalidEmailError, InvalidPhoneError
+from waxwing.core.text import normalize_typed_text
 
 
 class ContactKind(StrEnum):
@@ -21,9 +21,7 @@ class Contact:
 
 def parse_contact(kind: ContactKind, typed_value: str, region: str | None) -> Contact:
     """Return the canonical form of typed_value. region is the ISO country of a phone number without a prefix."""
-    # NFKC maps full-width forms to ASCII. Category Cf holds the direction marks that address books add on copy.
-    visible_text = "".join(char for char in typed_value if unicodedata.category(char) != "Cf")
-    text = unicodedata.normalize("NFKC", visible_text).strip()
+    text = normalize_typed_text(typed_value).strip()
     return Contact(kind, normalize_phone(text, region) if kind is ContactKind.PHONE else normalize_email(text))
 
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Request
 from waxwing.auth import codes, service
 from waxwing.auth.schemas import CodeReceipt, CodeRequest, CodeVerification, SessionGrant
 from waxwing.context import Context, DatabaseSession, Now
-from waxwing.core.rate_limits import RateLimit
+from waxwing.core.rate_limits import RateLimit, get_client_ip
 from waxwing.users.dependencies import CurrentUser, UserSessionId
 from waxwing.users.sessions import create_session_token
 
@@ -15,10 +15,6 @@ CODES_PER_CONTACT = RateLimit("codes_per_contact", max_requests=5, window=timede
 DAILY_CODES_PER_CONTACT = RateLimit("daily_codes_per_contact", max_requests=20, window=timedelta(days=1))
 CODES_PER_IP = RateLimit("codes_per_ip", max_requests=30, window=timedelta(minutes=15))
 VERIFICATIONS_PER_IP = RateLimit("verifications_per_ip", max_requests=100, window=timedelta(minutes=15))
-
-
-def get_client_ip(request: Request) -> str | None:
-    return request.client.host if request.client else None
 
 
 @router.post("/code")

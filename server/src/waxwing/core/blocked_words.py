@@ -1,16 +1,15 @@
 """The check of public text against the operator's word list."""
 
-import unicodedata
 from functools import cache
 
 import regex
 
 from waxwing.core.errors import ApiError
+from waxwing.core.text import normalize_typed_text
 
 # Matches anywhere except inside a word. Chinese, Japanese and Thai have no spaces, so every position in them matches.
 SPACED_SCRIPT_CHARACTER = r"[[\p{L}\p{N}]--[\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}]]"
 WORD_BOUNDARY = rf"(?!(?<={SPACED_SCRIPT_CHARACTER}){SPACED_SCRIPT_CHARACTER})"
-INVISIBLE_CHARACTER_PATTERN = regex.compile(r"\p{Cf}")
 
 
 class BlockedWordError(ApiError):
@@ -20,8 +19,7 @@ class BlockedWordError(ApiError):
 
 def normalize_text(text: str) -> str:
     """Return text in lower case and half width, with single spaces and without zero-width characters."""
-    visible_text = INVISIBLE_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFKC", text))
-    return " ".join(visible_text.casefold().split())
+    return " ".join(normalize_typed_text(text).casefold().split())
 
 
 @cache

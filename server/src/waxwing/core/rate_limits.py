@@ -5,6 +5,7 @@ import math
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
+from fastapi import Request
 from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -66,3 +67,7 @@ class RateLimiter:
     async def delete_expired_counters(self) -> None:
         async with self.engine.connect() as connection:
             await connection.execute(delete(RateLimitCounter).where(RateLimitCounter.resets_at <= datetime.now(UTC)))
+
+
+def get_client_ip(request: Request) -> str | None:
+    return request.client.host if request.client else None

@@ -1,3 +1,4 @@
+import unicodedata
 from dataclasses import dataclass
 from enum import StrEnum
 
@@ -7,6 +8,7 @@ from pydantic import AfterValidator
 from waxwing.core.errors import TextTooLongError
 
 GRAPHEME_PATTERN = regex.compile(r"\X")
+FORMAT_CHARACTER_PATTERN = regex.compile(r"\p{Cf}")
 CONTROL_CHARACTER_PATTERN = regex.compile(r"[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
 # A grapheme cluster has no length bound of its own. The longest emoji sequence has 10 code points.
 MAX_CODE_POINTS_PER_CHARACTER = 16
@@ -48,6 +50,11 @@ def check_character_limit(text: str, limit: int) -> None:
 def remove_control_characters(text: str) -> str:
     """Return text without ASCII control characters (but for tab and line feed) or unpaired surrogates."""
     return CONTROL_CHARACTER_PATTERN.sub("", text)
+
+
+def normalize_typed_text(text: str) -> str:
+    """Return text in half width, without the zero-width characters and direction marks that copying adds."""
+    return unicodedata.normalize("NFKC", FORMAT_CHARACTER_PATTERN.sub("", text))
 
 
 def create_text_validator(limit: int, *, is_multiline: bool = False, is_required: bool = True) -> AfterValidator:

@@ -1,13 +1,14 @@
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
 import structlog
 from sqlalchemy import Select, all_, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.context import AppContext
 from waxwing.core.database import create_uuid_array
 from waxwing.delivery.service import deliver_letters
+from waxwing.jobs.tasks import process_rows_individually
 from waxwing.letters.models import Letter, LetterState
 
 logger = structlog.get_logger()
@@ -39,19 +40,9 @@ async def deliver_due_letters(context: AppContext) -> None:
                 continue
             except Exception:
                 logger.exception("delivery_batch_failed", letter_count=len(letter_ids))
-        failed_ids += await deliver_individually(context, letter_ids)
+        failed_ids += await process_rows_individually(context, letter_ids, deliver_if_due)
 
 
-async def deliver_individually(context: AppContext, letter_ids: Sequence[UUID]) -> list[UUID]:
-    """Deliver each letter in a transaction of its own, and return the ids of those that raised an error."""
-    failed_ids = []
-    for letter_id in letter_ids:
-        now = context.providers.clock.now()
-        try:
-            async with context.session_factory.begin() as session:
-                if await session.scalar(select_due_letter_ids(now).where(Letter.id == letter_id)):
-                    await deliver_letters(session, [letter_id], now)
-        except Exception:
-            logger.exception("delivery_failed", letter_id=str(letter_id))
-            failed_ids.append(letter_id)
-    return failed_ids
+async def deliver_if_due(session: AsyncSession, letter_id: UUID, now: datetime) -> None:
+    if await session.scalar(select_due_letter_ids(now).where(Letter.id == letter_id)):
+        await deliver_letters(session, [letter_id], now)

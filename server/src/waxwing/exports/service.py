@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waxwing.context import AppContext
 from waxwing.exports.models import Export, ExportState
 from waxwing.jobs.service import JobPayload, enqueue_job, enqueue_jobs
-from waxwing.media_access.cleanup import ObjectDeletion
+from waxwing.media_access.cleanup import DeleteObjectsPayload
 from waxwing.users.models import User
 
 EXPORTS_TOPIC = "exports"
@@ -42,7 +42,7 @@ async def start_export(session: AsyncSession, user: User, now: datetime) -> Expo
 
 async def delete_exports(session: AsyncSession, condition: ColumnElement[bool], now: datetime) -> None:
     exports = await session.scalars(delete(Export).where(condition).returning(Export))
-    await enqueue_jobs(session, [ObjectDeletion(object_names=[export.object_name]) for export in exports], now)
+    await enqueue_jobs(session, [DeleteObjectsPayload(object_names=[export.object_name]) for export in exports], now)
 
 
 async def delete_expired_exports(context: AppContext) -> None:

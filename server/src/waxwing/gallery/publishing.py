@@ -16,7 +16,7 @@ from waxwing.gallery.models import GalleryPost, PostKind
 from waxwing.gallery.posts import GALLERY_TOPIC, get_post_letter
 from waxwing.gallery.schemas import PostInput, Publication
 from waxwing.letters.content import MAX_EXCERPT_CHARACTERS, load_body
-from waxwing.letters.elements import PhotoElement, extract_plain_text
+from waxwing.letters.elements import extract_text_with_captions
 from waxwing.letters.models import DELIVERED_STATES, Letter, RecipientKind
 from waxwing.letters.service import lock_own_letter
 from waxwing.push.service import Push, PushCategory, enqueue_pushes
@@ -31,9 +31,7 @@ LETTER_PUBLISHED_TEXT = LocalizedText(
 
 
 async def load_public_text(session: AsyncSession, letter: Letter) -> str:
-    elements = (await load_body(session, letter)).elements
-    captions = [element.caption for element in elements if isinstance(element, PhotoElement)]
-    return "\n".join([extract_plain_text(elements), *captions])
+    return extract_text_with_captions((await load_body(session, letter)).elements)
 
 
 def create_excerpt(letter: Letter, title: str) -> str:

@@ -1,7 +1,6 @@
 """Postal addresses of any country. Formats vary too much to validate, so only the parts that all share are required."""
 
 import re
-import unicodedata
 from typing import Annotated
 
 from phonenumbers import SUPPORTED_REGIONS
@@ -9,7 +8,7 @@ from pydantic import AfterValidator
 
 from waxwing.core import limits
 from waxwing.core.schemas import ApiModel
-from waxwing.core.text import create_text_validator
+from waxwing.core.text import create_text_validator, normalize_typed_text
 
 PHONE_PATTERN = re.compile(r"[0-9+()./\- ]*")
 
@@ -21,9 +20,7 @@ def validate_country(country: str) -> str:
 
 
 def normalize_typed_code(text: str) -> str:
-    # NFKC maps full-width forms to ASCII. Category Cf holds the direction marks that address books add on copy.
-    visible_text = "".join(character for character in text if unicodedata.category(character) != "Cf")
-    return unicodedata.normalize("NFKC", visible_text).upper()
+    return normalize_typed_text(text).upper()
 
 
 def validate_phone(phone: str) -> str:

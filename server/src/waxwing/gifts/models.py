@@ -5,7 +5,6 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waxwing.core.database import Entity
-from waxwing.core.text import Language
 
 
 class Gift(Entity):
@@ -27,6 +26,3 @@ class Gift(Entity):
     image_media_key: Mapped[UUID] = mapped_column(ForeignKey("media.key"), index=True)
     is_active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
-
-    def get_name(self, language: Language) -> str:
-        return self.name_zh if language is Language.CHINESE else self.name_en

@@ -19,7 +19,7 @@ def count_sent_hearts(counter: HeartCounter | None, today: date) -> int:
 
 async def count_remaining_hearts(session: AsyncSession, user: User, account_id: UUID, now: datetime) -> int:
     counter = await session.get(HeartCounter, (account_id, user.id))
-    return MAX_DAILY_HEARTS - count_sent_hearts(counter, service.get_local_date(user, now))
+    return MAX_DAILY_HEARTS - count_sent_hearts(counter, user.get_local_date(now))
 
 
 async def send_heart(session: AsyncSession, user: User, account_id: UUID, now: datetime) -> None:
@@ -29,7 +29,7 @@ async def send_heart(session: AsyncSession, user: User, account_id: UUID, now: d
     service.check_activated(account)
     service.check_open(account)
 
-    today = service.get_local_date(user, now)
+    today = user.get_local_date(now)
     counter = await session.get(HeartCounter, (account_id, user.id))
     sent_count = count_sent_hearts(counter, today)
     if sent_count >= MAX_DAILY_HEARTS:

@@ -10,7 +10,7 @@ from waxwing.intimate_accounts.conditions import get_other_party_column, is_visi
 from waxwing.intimate_accounts.hearts import count_remaining_hearts
 from waxwing.intimate_accounts.models import IntimateAccount
 from waxwing.intimate_accounts.schemas import IntimateAccountDetail, IntimateAccountSummary
-from waxwing.intimate_accounts.service import get_account, get_local_date
+from waxwing.intimate_accounts.service import get_account
 from waxwing.letters.models import Letter, LetterState
 from waxwing.users.models import User
 from waxwing.users.schemas import UserSummary
@@ -60,7 +60,7 @@ async def get_account_detail(
     account = await get_account(session, user.id, account_id)
     other_party_id = account.get_other_party_id(user.id)
     summary = summarize_account(account, user.id, await session.get(User, other_party_id) if other_party_id else None)
-    is_past_due = account.due_date is not None and account.due_date < get_local_date(user, now)
+    is_past_due = account.due_date is not None and account.due_date < user.get_local_date(now)
     can_edit = summary.is_owner and not summary.is_closed
     return IntimateAccountDetail(
         **dict(summary),

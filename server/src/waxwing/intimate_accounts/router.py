@@ -2,9 +2,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request
 
-from waxwing.auth.router import get_client_ip
 from waxwing.context import Context, DatabaseSession, Now
 from waxwing.core.pagination import Page, Pagination
+from waxwing.core.rate_limits import get_client_ip
 from waxwing.intimate_accounts import activation, entries, hearts, queries, service
 from waxwing.intimate_accounts.notices import INTIMATE_ACCOUNTS_TOPIC
 from waxwing.intimate_accounts.schemas import (

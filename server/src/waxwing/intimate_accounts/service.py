@@ -2,7 +2,6 @@
 
 from datetime import date, datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import Select, select
@@ -23,10 +22,6 @@ SELECT_LOCKED_ACCOUNTS: Select[IntimateAccount] = (
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
 )
-
-
-def get_local_date(user: User, now: datetime) -> date:
-    return now.astimezone(ZoneInfo(user.time_zone)).date()
 
 
 async def find_visible_account(
@@ -83,7 +78,7 @@ async def create_account(
     session: AsyncSession, owner: User, values: IntimateAccountInput, now: datetime
 ) -> IntimateAccount:
     account = IntimateAccount(owner_id=owner.id, created_at=now)
-    apply_input(account, values, get_local_date(owner, now))
+    apply_input(account, values, owner.get_local_date(now))
     session.add(account)
     await session.flush()
     return account
@@ -97,7 +92,7 @@ async def update_account(
     becomes_child = (account.kind, values.kind) == (IntimateAccountKind.FUTURE_CHILD, IntimateAccountKind.CHILD)
     if account.activated_at is not None and values.kind is not account.kind and not becomes_child:
         raise errors.AccountActivatedError(f"kind={account.kind} cannot change to kind={values.kind} after activation")
-    apply_input(account, values, get_local_date(owner, now))
+    apply_input(account, values, owner.get_local_date(now))
     await publish_account_event(session, account)
 
 

@@ -110,3 +110,8 @@ ELEMENT_ADAPTER: TypeAdapter[Element] = TypeAdapter(Element)
 
 def extract_plain_text(elements: list[Element]) -> str:
     return "\n".join(element.rich_text.to_plain_text() for element in elements if isinstance(element, TextElement))
+
+
+def extract_text_with_captions(elements: list[Element]) -> str:
+    captions = [element.caption for element in elements if isinstance(element, PhotoElement)]
+    return "\n".join([extract_plain_text(elements), *captions])

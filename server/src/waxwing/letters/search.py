@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waxwing.core.pagination import KeysetQuery, Page, PageRequest
 from waxwing.core.text import remove_control_characters, truncate_characters
 from waxwing.letters.content import MAX_EXCERPT_CHARACTERS
-from waxwing.letters.elements import ELEMENT_ADAPTER, Element, ElementKind
+from waxwing.letters.elements import ELEMENT_ADAPTER, Element, ElementKind, extract_text_with_captions
 from waxwing.letters.mailbox import (
     IS_SEALED,
     MAILBOX_SORT_COLUMNS,
@@ -25,7 +25,7 @@ from waxwing.letters.mailbox import (
 )
 from waxwing.letters.models import Letter, LetterElement, LetterSearchText, MailboxEntry, RecipientKind
 from waxwing.letters.schemas import LetterSummary
-from waxwing.letters.search_text import extract_searchable_text, normalize_search_text
+from waxwing.letters.search_text import normalize_search_text
 
 MAX_TERM_COUNT = 8
 # The characters of context before a match. A result row shows two lines of about 15 Chinese characters.
@@ -75,7 +75,7 @@ async def load_searchable_texts(session: AsyncSession, letter_ids: list[UUID]) -
     elements: defaultdict[UUID, list[Element]] = defaultdict(list)
     for letter_id, content in rows:
         elements[letter_id].append(ELEMENT_ADAPTER.validate_python(content))
-    return {letter_id: extract_searchable_text(elements[letter_id]) for letter_id in letter_ids}
+    return {letter_id: extract_text_with_captions(elements[letter_id]) for letter_id in letter_ids}
 
 
 async def search_mailbox(session: AsyncSession, user_id: UUID, query: str, page: PageRequest) -> Page[LetterSummary]:

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, func, literal_column
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waxwing.letters.elements import Element, PhotoElement, extract_plain_text
+from waxwing.letters.elements import Element, extract_text_with_captions
 from waxwing.letters.models import LetterSearchText
 
 COMBINING_ACCENT_PATTERN = r"[\u0300-\u036f]"
@@ -19,14 +19,9 @@ def normalize_search_text(text: str | ColumnElement[str]) -> ColumnElement[str]:
     return func.lower(func.translate(unaccented_text, "‘’“”", "''\"\""))
 
 
-def extract_searchable_text(elements: list[Element]) -> str:
-    captions = [element.caption for element in elements if isinstance(element, PhotoElement)]
-    return "\n".join([extract_plain_text(elements), *captions])
-
-
 async def store_search_text(session: AsyncSession, letter_id: UUID, elements: list[Element]) -> None:
     statement = insert(LetterSearchText).values(
-        letter_id=letter_id, normalized_text=normalize_search_text(extract_searchable_text(elements))
+        letter_id=letter_id, normalized_text=normalize_search_text(extract_text_with_captions(elements))
     )
     await session.execute(
         statement.on_conflict_do_update(

@@ -11,6 +11,7 @@ from waxwing.letters import errors
 from waxwing.letters.elements import Element, MediaElement, PhotoElement, extract_plain_text
 from waxwing.media.models import Media, MediaKind
 from waxwing.media.ownership import get_owned_media
+from waxwing.media.service import BYTES_PER_MEGABYTE
 
 MEDIA_KINDS = {
     "photo": MediaKind.IMAGE,
@@ -18,7 +19,6 @@ MEDIA_KINDS = {
     "audio": MediaKind.AUDIO,
     "video": MediaKind.VIDEO,
 }
-BYTES_PER_MEGABYTE = 1_000_000
 
 
 async def validate_elements(session: AsyncSession, owner_id: UUID, elements: list[Element]) -> None:

@@ -1,6 +1,6 @@
 import asyncio
 import math
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from pathlib import Path
@@ -97,10 +97,6 @@ async def sign_media_urls(
         )
         for media in uploads
     }
-
-
-def stream_media(storage: MediaStorage, media: Media) -> AsyncIterator[bytes]:
-    return storage.stream_object(media.object_name)
 
 
 async def read_media(storage: MediaStorage, media: Media, *, is_thumbnail: bool = False) -> bytes:

@@ -19,18 +19,18 @@ CHECK_INTERVAL = timedelta(days=7)
 BATCH_SIZE = 500
 
 
-class ObjectDeletion(JobPayload):
-    kind: ClassVar[str] = "object_deletion"
+class DeleteObjectsPayload(JobPayload):
+    kind: ClassVar[str] = "delete_objects"
 
     object_names: list[str]
 
 
-async def delete_objects(context: AppContext, _job_id: UUID, payload: ObjectDeletion) -> None:
+async def delete_objects(context: AppContext, _job_id: UUID, payload: DeleteObjectsPayload) -> None:
     for name in payload.object_names:
         await context.providers.media_storage.delete_object(name)
 
 
-OBJECT_DELETION_HANDLER = JobHandler(ObjectDeletion, delete_objects)
+OBJECT_DELETION_HANDLER = JobHandler(DeleteObjectsPayload, delete_objects)
 
 
 def is_referenced() -> ColumnElement[bool]:
@@ -42,7 +42,7 @@ async def delete_if_unreferenced(session: AsyncSession, condition: ColumnElement
     uploads = await session.scalars(
         delete(Media).where(condition, ~is_referenced()).returning(Media).execution_options(synchronize_session=False)
     )
-    await enqueue_jobs(session, [ObjectDeletion(object_names=media.object_names) for media in uploads], now)
+    await enqueue_jobs(session, [DeleteObjectsPayload(object_names=media.object_names) for media in uploads], now)
 
 
 async def check_references(session: AsyncSession, keys: Sequence[UUID], now: datetime) -> None:

@@ -3,14 +3,13 @@ from base64 import b64encode
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.context import AppContext
 from waxwing.letters.content import load_body
-from waxwing.letters.elements import PhotoElement, extract_plain_text
+from waxwing.letters.elements import extract_text_with_captions
 from waxwing.letters.models import Letter, RecipientKind
 from waxwing.media.models import Media, MediaKind
 from waxwing.media.service import read_media
@@ -46,7 +45,7 @@ async def load_printable_letter(context: AppContext, letter_id: UUID, requester:
         images=images,
         sender_name=sender.nickname,
         recipient_name=recipient_name,
-        postmark_date=posted_at.astimezone(ZoneInfo(requester.time_zone)).date(),
+        postmark_date=requester.get_local_date(posted_at),
         language=requester.language,
     )
 
@@ -72,9 +71,7 @@ def render_preview(letter: PrintableLetter, font_directory: Path, first_page_ind
     pdf = render_letter(letter, font_directory)
     page_indexes = range(first_page_index, first_page_index + PREVIEW_BATCH_SIZE)
     images = render_page_images(pdf.content, page_indexes, PREVIEW_WIDTH_PIXELS)
-    elements = letter.body.elements
-    captions = [element.caption for element in elements if isinstance(element, PhotoElement)]
-    text = "\n".join([letter.recipient_name, letter.sender_name, extract_plain_text(elements), *captions])
+    text = "\n".join([letter.recipient_name, letter.sender_name, extract_text_with_captions(letter.body.elements)])
     return PrintPreview(
         items=[
             PreviewPage(page_number=page_number, image_uri=f"data:image/jpeg;base64,{b64encode(image).decode()}")

@@ -11,6 +11,7 @@ from pydantic_settings import BaseSettings
 from waxwing.core.schemas import ApiModel
 from waxwing.core.text import create_text_validator
 from waxwing.providers.errors import ProviderError
+from waxwing.providers.webhooks import WebhookSecret
 
 MAX_TRACKING_CHARACTERS = 100
 UPLOAD_TIMEOUT_SECONDS = 60
@@ -53,7 +54,7 @@ class FulfillmentService(Protocol):
 class FulfillmentSettings(BaseSettings):
     fulfillment_url: str
     fulfillment_token: SecretStr
-    fulfillment_webhook_secret: SecretStr
+    fulfillment_webhook_secret: WebhookSecret
 
 
 class HttpFulfillmentService:

@@ -9,6 +9,7 @@ from pydantic_settings import BaseSettings
 from waxwing.core.schemas import ApiModel
 from waxwing.core.text import Language
 from waxwing.providers.errors import ProviderError
+from waxwing.providers.webhooks import WebhookSecret
 
 ResponseT = TypeVar("ResponseT", bound=ApiModel)
 
@@ -68,7 +69,7 @@ class PaymentGateway(Protocol):
 class PaymentGatewaySettings(BaseSettings):
     payment_gateway_url: str
     payment_gateway_token: SecretStr
-    payment_webhook_secret: SecretStr
+    payment_webhook_secret: WebhookSecret
 
 
 class HttpPaymentGateway:

@@ -14,6 +14,7 @@ logger = structlog.get_logger()
 
 MAX_MESSAGES_PER_REQUEST = 100
 MAX_MESSAGES_PER_SECOND = 600
+MIXED_PROJECTS_CODE = "PUSH_TOO_MANY_EXPERIENCE_IDS"
 
 
 @dataclass(frozen=True)
@@ -49,6 +50,12 @@ def is_unregistered(ticket_or_receipt: dict[str, Any]) -> bool:
     return bool(error_name == "DeviceNotRegistered")
 
 
+def list_tokens_by_project(result: dict[str, Any]) -> list[list[str]]:
+    """Return the tokens of each Expo project if the request was refused because it mixed projects."""
+    errors = result.get("errors") or []
+    return [tokens for error in errors if error["code"] == MIXED_PROJECTS_CODE for tokens in error["details"].values()]
+
+
 class ExpoPushService:
     def __init__(self, settings: ExpoPushSettings, http_client: httpx.AsyncClient) -> None:
         self.settings = settings
@@ -57,28 +64,32 @@ class ExpoPushService:
     async def send_messages(self, messages: Sequence[PushMessage]) -> PushOutcome:
         outcome = PushOutcome({}, [])
         for start in range(0, len(messages), MAX_MESSAGES_PER_REQUEST):
-            batch = messages[start : start + MAX_MESSAGES_PER_REQUEST]
-            body = [
-                {"to": message.token, "body": message.body, "data": {"path": message.path}}
-                | {"title": "Waxwing", "sound": "default", "priority": "high", "channelId": "default"}
-                for message in batch
-            ]
-            tickets, _ = await asyncio.gather(
-                self.post_json("send", body), asyncio.sleep(len(batch) / MAX_MESSAGES_PER_SECOND)
-            )
-            for message, ticket in zip(batch, tickets or [], strict=False):
-                if ticket["status"] == "ok":
-                    outcome.tokens_by_ticket_id[ticket["id"]] = message.token
-                elif is_unregistered(ticket):
-                    outcome.unregistered_tokens.append(message.token)
+            await self.send_batch(messages[start : start + MAX_MESSAGES_PER_REQUEST], outcome)
         return outcome
 
+    async def send_batch(self, batch: Sequence[PushMessage], outcome: PushOutcome) -> None:
+        body = [
+            {"to": message.token, "body": message.body, "data": {"path": message.path}}
+            | {"title": "Waxwing", "sound": "default", "priority": "high", "channelId": "default"}
+            for message in batch
+        ]
+        result, _ = await asyncio.gather(
+            self.post_json("send", body), asyncio.sleep(len(batch) / MAX_MESSAGES_PER_SECOND)
+        )
+        for project_tokens in list_tokens_by_project(result):
+            await self.send_batch([message for message in batch if message.token in project_tokens], outcome)
+        for message, ticket in zip(batch, result.get("data") or [], strict=False):
+            if ticket["status"] == "ok":
+                outcome.tokens_by_ticket_id[ticket["id"]] = message.token
+            elif is_unregistered(ticket):
+                outcome.unregistered_tokens.append(message.token)
+
     async def find_unregistered_tickets(self, ticket_ids: Sequence[str]) -> list[str]:
-        receipts = await self.post_json("getReceipts", {"ids": list(ticket_ids)}) or {}
+        receipts = (await self.post_json("getReceipts", {"ids": list(ticket_ids)})).get("data") or {}
         return [ticket_id for ticket_id, receipt in receipts.items() if is_unregistered(receipt)]
 
-    async def post_json(self, endpoint: str, body: object) -> Any:
-        """Return the `data` of the response, or None for a refusal that a retry would not change."""
+    async def post_json(self, endpoint: str, body: object) -> dict[str, Any]:
+        """Return the response body. It has no `data` after a refusal that a retry would not change."""
         access_token = self.settings.expo_access_token
         headers = {"Authorization": f"Bearer {access_token.get_secret_value()}"} if access_token else {}
         try:
@@ -91,5 +102,6 @@ class ExpoPushService:
             raise ProviderError(f"Expo push endpoint={endpoint} returned status_code={response.status_code}")
         if response.is_error:
             logger.error("push_request_refused", endpoint=endpoint, status_code=response.status_code)
-            return None
-        return response.json().get("data")
+            if "json" not in response.headers.get("Content-Type", ""):
+                return {}
+        return dict(response.json())

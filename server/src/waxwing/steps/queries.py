@@ -1,6 +1,5 @@
 from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -19,8 +18,7 @@ def is_sharing_steps(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement
 
 def is_shared_today(viewer: User, now: datetime) -> ColumnElement[bool]:
     """Return the condition that a StepDay is shared and has the current date in viewer's time zone."""
-    today = now.astimezone(ZoneInfo(viewer.time_zone)).date()
-    return and_(StepDay.local_date == today, is_sharing_steps(StepDay.user_id))
+    return and_(StepDay.local_date == viewer.get_local_date(now), is_sharing_steps(StepDay.user_id))
 
 
 async def list_ranking(session: AsyncSession, viewer: User, now: datetime, page: PageRequest) -> Page[StepRankingEntry]:

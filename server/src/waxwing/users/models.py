@@ -1,6 +1,7 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -45,6 +46,9 @@ class User(Entity):
     @property
     def is_suspended(self) -> bool:
         return self.suspended_at is not None
+
+    def get_local_date(self, instant: datetime) -> date:
+        return instant.astimezone(ZoneInfo(self.time_zone)).date()
 
 
 class UserSession(Entity):
