@@ -27,7 +27,7 @@ export const PERSISTED = { meta: { isPersisted: true }, gcTime: Infinity };
 
 /** Spread after a generated `…InfiniteOptions()` of a route that returns a `Page`. */
 export const CURSOR_PAGINATION = {
-  initialPageParam: {},
+  initialPageParam: '',
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
 };
 

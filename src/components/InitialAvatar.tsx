@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getFirstCharacter } from '@/lib/text';
+import { truncateCharacters } from '@/lib/text';
 import { fonts, radii } from '@/theme';
 import { AVATAR_COLORS, AVATAR_INITIAL_COLOR } from '@/theme/colors';
 
@@ -20,7 +20,7 @@ export function InitialAvatar({ name, colorIndex, size }: InitialAvatarProps) {
         allowFontScaling={false}
         style={[styles.initial, { fontSize: size * 0.46, lineHeight: size * 0.6, marginTop: size * 0.1 }]}
       >
-        {getFirstCharacter(name.trim()).toUpperCase()}
+        {truncateCharacters(name.trim(), 1).toUpperCase()}
       </Text>
     </View>
   );

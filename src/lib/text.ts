@@ -14,11 +14,6 @@ export function truncateCharacters(text: string, limit: number): string {
   return characters.join('');
 }
 
-export function getFirstCharacter(text: string): string {
-  const [firstCharacter = ''] = splitGraphemes(text);
-  return firstCharacter;
-}
-
 /** Returns a public ID or activation code in upper case and half width, without spaces or punctuation. */
 export function normalizeCode(typedCode: string): string {
   return typedCode

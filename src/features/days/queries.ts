@@ -18,7 +18,7 @@ const PAGE_SIZE = 100;
 
 /** Fetches every page, since the order and the reminders depend on all days. */
 async function fetchAllDays(signal: AbortSignal, cursor?: string): Promise<ImportantDayDetail[]> {
-  const { data } = await listImportantDays({ query: { cursor, limit: PAGE_SIZE }, signal, throwOnError: true });
+  const { data } = await listImportantDays({ query: { cursor, limit: PAGE_SIZE }, signal });
   return data.nextCursor ? [...data.items, ...(await fetchAllDays(signal, data.nextCursor))] : data.items;
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { DraftContent, RichText, TextElement } from '@/api/generated/types.gen';
+import type { DraftContent, RichText, TextBlock, TextElement } from '@/api/generated/types.gen';
+import { truncateCharacters } from '@/lib/text';
 
 export type DraftElement = DraftContent['elements'][number];
 export type MediaElement = Extract<DraftElement, { mediaKey: string }>;
@@ -15,11 +16,20 @@ export function createTextElement(text = ''): TextElement {
   return { id: randomUUID(), kind: 'text', richText: { version: 1, blocks } };
 }
 
+export function getBlockText({ spans }: TextBlock): string {
+  return spans.map((span) => span.text).join('');
+}
+
 export function getPlainText(elements: DraftElement[]): string {
   return elements
     .flatMap((element) => (element.kind === 'text' ? element.richText.blocks : []))
-    .map((block) => block.spans.map((span) => span.text).join(''))
+    .map(getBlockText)
     .join('\n');
+}
+
+/** Returns the start of the text of `elements`, on one line. */
+export function getTextExcerpt(elements: DraftElement[], characterLimit: number): string {
+  return truncateCharacters(getPlainText(elements).replace(/\s+/g, ' ').trim(), characterLimit);
 }
 
 function isBlankText(element: DraftElement): boolean {

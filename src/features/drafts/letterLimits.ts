@@ -3,12 +3,12 @@ import { t } from 'i18next';
 import { UserFacingError } from '@/api/errors';
 import * as limits from '@/api/generated/limits';
 import type { MediaInfo } from '@/api/generated/types.gen';
+import { toMegabytes } from '@/lib/bytes';
+import { sumBy } from '@/lib/numbers';
 import { countCharacters } from '@/lib/text';
 
 import { type DraftElement, getPlainText, isMediaElement, removeBlankText } from './elements';
 import type { LocalDraft } from './localDraft';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 export function listMediaInfo(elements: DraftElement[], media: LocalDraft['media']): MediaInfo[] {
   return elements
@@ -17,7 +17,7 @@ export function listMediaInfo(elements: DraftElement[], media: LocalDraft['media
 }
 
 export function sumDurations(mediaInfo: MediaInfo[], kind: MediaInfo['kind']): number {
-  return mediaInfo.reduce((sum, info) => sum + (info.kind === kind ? (info.durationSeconds ?? 0) : 0), 0);
+  return sumBy(mediaInfo, (info) => (info.kind === kind ? (info.durationSeconds ?? 0) : 0));
 }
 
 export function countPhotos(elements: DraftElement[]): number {
@@ -52,11 +52,11 @@ export function getElementLimitError(elements: DraftElement[], media: LocalDraft
       return t(`errors.${kind}_too_long`, { seconds: Math.round(seconds), limit });
     }
   }
-  const byteSize = mediaInfo.reduce((sum, info) => sum + info.byteSize, 0);
+  const byteSize = sumBy(mediaInfo, (info) => info.byteSize);
   if (byteSize <= limits.MAX_LETTER_MEDIA_BYTES) return undefined;
   return t('errors.letter_too_large', {
-    megabytes: Math.ceil((byteSize * 10) / BYTES_PER_MEGABYTE) / 10,
-    limit: limits.MAX_LETTER_MEDIA_BYTES / BYTES_PER_MEGABYTE,
+    megabytes: toMegabytes(byteSize),
+    limit: toMegabytes(limits.MAX_LETTER_MEDIA_BYTES),
   });
 }
 

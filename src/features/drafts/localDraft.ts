@@ -1,4 +1,4 @@
-import type { Draft, DraftContent, MediaInfo } from '@/api/generated/types.gen';
+import type { Draft, DraftContent, LetterBody, MediaInfo } from '@/api/generated/types.gen';
 
 import { addTextSlots, isMediaElement, removeBlankText } from './elements';
 
@@ -92,6 +92,11 @@ export function getServerContent({ content, media }: LocalDraft): DraftContent {
     { ...content, elements: removeBlankText(content.elements) },
     (key) => media[key]?.upload?.key,
   );
+}
+
+/** Returns the draft as a reader would see it, with the files that are on this phone. */
+export function getDraftBody({ content: { paper, stamp, elements }, media }: LocalDraft): LetterBody {
+  return { paper, stamp, elements: removeBlankText(elements), media: Object.values(media).map(({ info }) => info) };
 }
 
 export function listPendingUploads({ media }: LocalDraft): MediaInfo[] {

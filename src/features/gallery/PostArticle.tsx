@@ -5,6 +5,7 @@ import type { LetterBody, PostDetail } from '@/api/generated/types.gen';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { getBlockText } from '@/features/drafts/elements';
 import { LetterSheet } from '@/features/letters/LetterSheet';
 import { UserAvatar } from '@/features/profile/UserAvatar';
 import { formatDate } from '@/i18n/format';
@@ -18,11 +19,8 @@ interface PostArticleProps {
 }
 
 function getFirstLine({ elements: [element] }: LetterBody): string | undefined {
-  const spans = element?.kind === 'text' ? element.richText.blocks[0]?.spans : undefined;
-  return spans
-    ?.map(({ text }) => text)
-    .join('')
-    .trim();
+  const block = element?.kind === 'text' ? element.richText.blocks[0] : undefined;
+  return block && getBlockText(block).trim();
 }
 
 /** All that is public of a post. The post view and the previews before publishing share it. */

@@ -9,9 +9,9 @@ import { StampImage } from '@/features/stationery/StampImage';
 import { formatRelativeTime } from '@/i18n/format';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows, spacing } from '@/theme';
 
-import { openAuthor } from './navigation';
 import { PostCounts } from './PostCounts';
 import { getPostAuthorName, getPostOverline } from './postLabels';
+import { openAuthor } from './routes';
 
 interface PostCardProps {
   post: PostSummary;

@@ -27,7 +27,7 @@ export function usePost(postId: string) {
 
 export function useComments(postId: string) {
   const request = { path: { post_id: postId } };
-  return useInfiniteQuery({ ...listCommentsInfiniteOptions(request), ...CURSOR_PAGINATION, initialPageParam: request });
+  return useInfiniteQuery({ ...listCommentsInfiniteOptions(request), ...CURSOR_PAGINATION });
 }
 
 export function useAuthor(authorId: string) {
@@ -39,7 +39,6 @@ export function useAuthorPosts(authorId: string) {
   return useInfiniteQuery({
     ...listAuthorPostsInfiniteOptions(request),
     ...CURSOR_PAGINATION,
-    initialPageParam: request,
   });
 }
 

@@ -20,7 +20,7 @@ export function useSetFollow(authorId: string) {
   return useMutation({
     scope: { id: 'follows' },
     mutationFn: async (isFollowed: boolean) => {
-      await (isFollowed ? followAuthor : unfollowAuthor)({ path, throwOnError: true });
+      await (isFollowed ? followAuthor : unfollowAuthor)({ path });
     },
     onMutate: updateCachedAuthor,
     onError: (_error, isFollowed) => updateCachedAuthor(!isFollowed),

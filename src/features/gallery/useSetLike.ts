@@ -40,7 +40,7 @@ export function useSetLike() {
     // One scope keeps rapid taps in order.
     scope: { id: 'postLikes' },
     mutationFn: async ({ postId, isLiked }: LikeChange) => {
-      await (isLiked ? likePost : unlikePost)({ path: { post_id: postId }, throwOnError: true });
+      await (isLiked ? likePost : unlikePost)({ path: { post_id: postId } });
     },
     onMutate: (change) => updateCachedPosts(queryClient, change),
     onError: (_error, change) => updateCachedPosts(queryClient, { ...change, isLiked: !change.isLiked }),

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Drawing, HandwritingElement, MediaInfo } from '@/api/generated/types.gen';
 import { MediaImage } from '@/features/media/MediaImage';
 import { useStableCallback } from '@/hooks/useStableCallback';
+import { clamp } from '@/lib/numbers';
 
 import { InkLayer } from './InkLayer';
 import { countPoints, truncateStrokes } from './strokes';
@@ -50,7 +51,7 @@ function Replay({ drawing, onEnd }: { drawing: Drawing; onEnd(): void }) {
 
   useEffect(() => {
     if (isFinished) return reportEnd();
-    const durationMs = Math.min(MAX_REPLAY_MS, Math.max(MIN_REPLAY_MS, pointCount * REPLAY_MS_PER_POINT));
+    const durationMs = clamp(pointCount * REPLAY_MS_PER_POINT, MIN_REPLAY_MS, MAX_REPLAY_MS);
     const startTime = Date.now();
     let frameId = requestAnimationFrame(function drawFrame() {
       const elapsedFraction = (Date.now() - startTime) / durationMs;

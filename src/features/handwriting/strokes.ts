@@ -1,6 +1,7 @@
 import { getStroke } from 'perfect-freehand';
 
 import type { Drawing, Stroke } from '@/api/generated/types.gen';
+import { clamp, sumBy } from '@/lib/numbers';
 
 export type Pen = Omit<Stroke, 'points'>;
 export type Point = Stroke['points'][number];
@@ -33,7 +34,6 @@ const FASTEST_SPEED = 1200;
 const PRESSURE_SMOOTHING = 0.3;
 const CROP_MARGIN = 6;
 
-const clamp = (value: number, minimum: number, maximum: number) => Math.min(maximum, Math.max(minimum, value));
 const roundTo = (value: number, digitCount: number) => Number(value.toFixed(digitCount));
 
 /** A finger has no pressure, so it inks as a nib does: the faster, the thinner. */
@@ -97,7 +97,7 @@ export function cropStrokes(strokes: Stroke[], bounds: Rectangle): Drawing {
 }
 
 export function countPoints(strokes: Stroke[]): number {
-  return strokes.reduce((total, { points }) => total + points.length, 0);
+  return sumBy(strokes, ({ points }) => points.length);
 }
 
 /** Returns the first `pointCount` points of `strokes`. A complete stroke keeps its identity, so it is not redrawn. */

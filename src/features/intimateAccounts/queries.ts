@@ -51,7 +51,6 @@ export function useTimeline(accountId: string) {
   return useInfiniteQuery({
     ...listIntimateEntriesInfiniteOptions({ path }),
     ...CURSOR_PAGINATION,
-    initialPageParam: { path },
   });
 }
 

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,7 +5,7 @@ import type { LetterLinkStatus } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
-import { useToast } from '@/components/feedback/ToastProvider';
+import { useCopyText } from '@/components/feedback/useCopyText';
 import { IconButton } from '@/components/IconButton';
 import { BottomSheet } from '@/components/layout/BottomSheet';
 import { QrCode } from '@/components/QrCode';
@@ -52,8 +51,7 @@ export function LetterLinkSheet({ letterId, isWriter, onClose }: LetterLinkSheet
 function LinkAddress({ url }: { url: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const showToast = useToast();
-  const copyUrl = () => setStringAsync(url).then(() => showToast(t('common.copied')));
+  const copyText = useCopyText();
   return (
     <>
       <QrCode value={url} size={132} />
@@ -61,7 +59,13 @@ function LinkAddress({ url }: { url: string }) {
         <Text variant="caption" selectable style={styles.url}>
           {url}
         </Text>
-        <IconButton icon="copy-outline" size={20} color="primary" label={t('common.copy')} onPress={copyUrl} />
+        <IconButton
+          icon="copy-outline"
+          size={20}
+          color="primary"
+          label={t('common.copy')}
+          onPress={() => copyText(url)}
+        />
       </View>
     </>
   );

@@ -10,6 +10,7 @@ import { AudioPlayer } from '@/features/media/AudioPlayer';
 import { MediaImage } from '@/features/media/MediaImage';
 import { VideoPlayer } from '@/features/media/VideoPlayer';
 import { StickerImage } from '@/features/stationery/StickerImage';
+import { clamp } from '@/lib/numbers';
 
 import { RichTextView } from './RichTextView';
 
@@ -66,7 +67,7 @@ interface PhotoProps {
 function Photo({ element, media, tiltDegrees, onPress }: PhotoProps) {
   const { t } = useTranslation();
   const naturalRatio = media.width && media.height ? media.width / media.height : 1;
-  const aspectRatio = Math.min(MAX_PHOTO_ASPECT_RATIO, Math.max(MIN_PHOTO_ASPECT_RATIO, naturalRatio));
+  const aspectRatio = clamp(naturalRatio, MIN_PHOTO_ASPECT_RATIO, MAX_PHOTO_ASPECT_RATIO);
   const label = element.caption || t('letter.photos.photo');
   return (
     <Touchable aria-label={label} onPress={() => onPress(element.id)}>

@@ -6,6 +6,7 @@ import { getUnreadCountOptions } from '@/api/generated/@tanstack/react-query.gen
 import { openLetter } from '@/api/generated/sdk.gen';
 import { type LetterBody, type LetterDetail, MailboxFilter } from '@/api/generated/types.gen';
 import { invalidateTags } from '@/api/queryClient';
+import { getPlainText } from '@/features/drafts/elements';
 import { getAccountStorageKey, listAccountStorageKeys } from '@/features/session/accountStorage';
 
 import { getLetterQueryOptions, getMailboxQueryOptions } from './queries';
@@ -15,14 +16,9 @@ const EXCERPT_LINE_COUNT = 3;
 
 /** Returns the title and excerpt that the server withholds while a letter is sealed. */
 function summarizeBody({ elements }: LetterBody) {
-  const lines = elements
-    .flatMap((element) => (element.kind === 'text' ? element.richText.blocks : []))
-    .map((block) =>
-      block.spans
-        .map((span) => span.text)
-        .join('')
-        .trim(),
-    )
+  const lines = getPlainText(elements)
+    .split('\n')
+    .map((line) => line.trim())
     .filter((line) => line !== '');
   return { title: lines[0] ?? '', excerpt: lines.slice(0, EXCERPT_LINE_COUNT).join(' ') };
 }

@@ -32,7 +32,6 @@ export function useMailboxSearch(query: string) {
   return useInfiniteQuery({
     ...searchMailboxInfiniteOptions({ query: { query } }),
     ...CURSOR_PAGINATION,
-    initialPageParam: '',
     placeholderData: keepPreviousData,
   });
 }

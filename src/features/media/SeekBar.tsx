@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatMinutesAndSeconds } from '@/lib/duration';
+import { clamp } from '@/lib/numbers';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 import { resampleLevels } from './levels';
@@ -22,7 +23,7 @@ interface SeekBarProps {
 export function SeekBar({ levels, positionSeconds, durationSeconds, onSeek }: SeekBarProps) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
-  const seekTo = (seconds: number) => onSeek(Math.min(durationSeconds, Math.max(0, seconds)));
+  const seekTo = (seconds: number) => onSeek(clamp(seconds, 0, durationSeconds));
   return (
     <View
       accessible

@@ -2,8 +2,7 @@ import { t } from 'i18next';
 
 import { UserFacingError } from '@/api/errors';
 import { DURATION_TOLERANCE_SECONDS, MAX_LETTER_MEDIA_BYTES, MAX_LETTER_VIDEO_SECONDS } from '@/api/generated/limits';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
+import { toMegabytes } from '@/lib/bytes';
 
 /** Throws if a video of `seconds` exceeds `maxSeconds`, the part of the letter's limit that is still free. */
 export function checkVideoDuration(seconds: number, maxSeconds: number): void {
@@ -18,8 +17,8 @@ export function checkFileSize(byteSize: number): void {
   if (byteSize <= MAX_LETTER_MEDIA_BYTES) return;
   throw new UserFacingError(
     t('errors.media_too_large', {
-      megabytes: Math.ceil((byteSize / BYTES_PER_MEGABYTE) * 10) / 10,
-      limit: MAX_LETTER_MEDIA_BYTES / BYTES_PER_MEGABYTE,
+      megabytes: toMegabytes(byteSize),
+      limit: toMegabytes(MAX_LETTER_MEDIA_BYTES),
     }),
   );
 }

@@ -1,10 +1,12 @@
+import { clamp } from '@/lib/numbers';
+
 export const MAX_LEVEL = 100;
 
 const SILENCE_DECIBELS = -55;
 
 /** Maps a microphone reading in dBFS to a level from 0 to MAX_LEVEL. */
 export function convertDecibelsToLevel(decibels = SILENCE_DECIBELS): number {
-  const fraction = Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
+  const fraction = clamp(1 - decibels / SILENCE_DECIBELS, 0, 1);
   return Math.round(fraction ** 2 * MAX_LEVEL);
 }
 

@@ -19,7 +19,7 @@ function createBatch(): Batch {
   const sendRequest = async () => {
     await new Promise((resolve) => setTimeout(resolve, BATCH_WINDOW_MS));
     if (openBatch?.keys === keys) openBatch = undefined;
-    return (await listMediaUrls({ body: { keys: [...keys] }, throwOnError: true })).data;
+    return (await listMediaUrls({ body: { keys: [...keys] } })).data;
   };
   return { keys, result: sendRequest() };
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { millisecondsInSecond } from 'date-fns/constants';
 import { RecordingPresets, requestRecordingPermissionsAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,6 @@ const RECORDING_OPTIONS = {
 const SAMPLE_INTERVAL_MS = 80;
 const WAVEFORM_LEVEL_COUNT = 64;
 const MIN_SECONDS = 0.5;
-const MS_PER_SECOND = 1000;
 
 type RecorderState =
   | { status: 'idle' | 'denied' }
@@ -75,7 +75,7 @@ export function useVoiceRecorder(maxSeconds: number) {
   const sampleRecorder = useStableCallback(() => {
     if (state.status !== 'recording') return;
     const status = recorder.getStatus();
-    const seconds = Math.max(state.seconds, status.durationMillis / MS_PER_SECOND);
+    const seconds = Math.max(state.seconds, status.durationMillis / millisecondsInSecond);
     const sampledState = { ...state, seconds, levels: [...state.levels, convertDecibelsToLevel(status.metering)] };
     setState(sampledState);
     const isInterrupted = !status.isRecording && seconds > 0;

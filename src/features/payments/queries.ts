@@ -38,7 +38,7 @@ export function useCheckout(orderId: string) {
   const { openCheckout } = useDeviceAdapters();
   return useMutation({
     mutationFn: async () => {
-      const { data } = await createCheckout({ path: { order_id: orderId }, throwOnError: true });
+      const { data } = await createCheckout({ path: { order_id: orderId } });
       await openCheckout(data.checkoutUrl, data.returnUrl);
     },
     meta: { invalidates: ['orders', 'drafts'], isErrorInline: true },

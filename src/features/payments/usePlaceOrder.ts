@@ -33,7 +33,7 @@ export function usePlaceOrder({ onCreated, replacesScreen }: PlaceOrderOptions =
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (item: OrderItem) => {
       if ('letterId' in item) await dispatch(syncDraft(item.letterId));
-      return (await createOrder({ body: { id: getId(item), item }, throwOnError: true })).data;
+      return (await createOrder({ body: { id: getId(item), item } })).data;
     },
     meta: { invalidates: ['orders'], isErrorInline: true },
   });

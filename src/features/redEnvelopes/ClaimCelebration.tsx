@@ -8,7 +8,7 @@ import { spacing } from '@/theme';
 import { RED_ENVELOPE_COLORS as COLORS } from '@/theme/moneyColors';
 
 import { GoldButton } from './GoldButton';
-import { OpeningEnvelope } from './OpeningEnvelope';
+import { OpeningRedEnvelope } from './OpeningRedEnvelope';
 
 interface ClaimCelebrationProps {
   amount: string;
@@ -28,7 +28,7 @@ export function ClaimCelebration({ amount, greeting, onClose }: ClaimCelebration
   return (
     <Modal animationType="fade" transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.content}>
-        <OpeningEnvelope amount={amount} greeting={greeting} />
+        <OpeningRedEnvelope amount={amount} greeting={greeting} />
         <Text variant="label" align="center" style={styles.message}>
           {message}
         </Text>

@@ -17,5 +17,4 @@ export function createEnvelopeSchema(formatMoney: (cents: number) => string) {
     .transform(({ amount, ...terms }) => ({ amountCents: amount, ...terms }));
 }
 
-export type EnvelopeFormValues = z.input<ReturnType<typeof createEnvelopeSchema>>;
 export type EnvelopeTerms = z.output<ReturnType<typeof createEnvelopeSchema>>;

@@ -1,10 +1,9 @@
+import { minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { t } from 'i18next';
 
 import type { RedEnvelopeDetail } from '@/api/generated/types.gen';
 import { getDisplayName } from '@/features/profile/displayName';
-
-const MINUTES_PER_HOUR = 60;
 
 export function isClaimable({ state, isOwn, ownClaimCents }: RedEnvelopeDetail): boolean {
   return state === 'active' && !isOwn && ownClaimCents === null;
@@ -16,9 +15,9 @@ export function getGreeting({ greeting, isReward }: Pick<RedEnvelopeDetail, 'gre
 
 function formatTimeLeft(expiresAt: string, now: Date): string {
   const minutes = Math.max(1, differenceInMinutes(expiresAt, now));
-  return minutes < MINUTES_PER_HOUR
+  return minutes < minutesInHour
     ? t('money.envelope.minutesLeft', { minutes })
-    : t('money.envelope.hoursLeft', { hours: Math.floor(minutes / MINUTES_PER_HOUR) });
+    : t('money.envelope.hoursLeft', { hours: Math.floor(minutes / minutesInHour) });
 }
 
 /** Returns one line that says where the envelope stands for the user who is looking at it. */

@@ -37,7 +37,7 @@ export function getRoomMessagesOptions(roomId: string) {
 
 /** Newest first. A refetch follows the cursors again from the newest message, so it leaves no gap and no duplicate. */
 export function useRoomMessages(roomId: string) {
-  return useInfiniteQuery({ ...getRoomMessagesOptions(roomId), ...CURSOR_PAGINATION, initialPageParam: '' });
+  return useInfiniteQuery({ ...getRoomMessagesOptions(roomId), ...CURSOR_PAGINATION });
 }
 
 export function useCreateRoom() {

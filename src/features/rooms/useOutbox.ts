@@ -45,7 +45,7 @@ export function useOutbox(roomId: string) {
     onMutate: (message: OutboxMessage) =>
       updateOutbox((current) => [...current.filter(({ id }) => id !== message.id), message]),
     mutationFn: ({ id, text }: OutboxMessage) =>
-      sendRoomMessage({ path: { room_id: roomId, message_id: id }, body: { text }, throwOnError: true }),
+      sendRoomMessage({ path: { room_id: roomId, message_id: id }, body: { text } }),
     onSuccess: async (_response, message) => {
       await queryClient.invalidateQueries({ queryKey: getRoomMessagesOptions(roomId).queryKey });
       await discardMessage(message);

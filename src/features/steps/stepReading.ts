@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { formatISO } from 'date-fns/formatISO';
 import { subDays } from 'date-fns/subDays';
 
 import type { Client } from '@/api/generated/client';
@@ -8,6 +7,7 @@ import { STEP_SYNC_DAYS } from '@/api/generated/limits';
 import { deleteStepDays, replaceStepDays } from '@/api/generated/sdk.gen';
 import type { DailySteps } from '@/api/generated/types.gen';
 import { getAccountStorageKey } from '@/features/session/accountStorage';
+import { toCalendarDate } from '@/lib/calendarDate';
 import type { StepStore } from '@/services/steps/stepStore';
 
 export type StepAccessProblem = 'notRequested' | 'denied' | 'notInstalled' | 'unsupported';
@@ -38,7 +38,7 @@ export async function readSteps(stepStore: StepStore, userId: string, now: Date)
   const stepCounts = await stepStore.readDailySteps(dayStarts);
   if (!stepCounts) return { status: 'denied' };
   const days = dayStarts.map((dayStart, index) => ({
-    date: formatISO(dayStart, { representation: 'date' }),
+    date: toCalendarDate(dayStart),
     stepCount: stepCounts[index] ?? 0,
   }));
   return { status: 'granted', days, readAt: now };
@@ -52,8 +52,8 @@ export function getTodayStepCount(reading: GrantedStepReading): number {
 export async function uploadStepReading(reading: StepReading, client?: Client): Promise<void> {
   if (reading.status === 'granted') {
     const body = { days: reading.days, utcOffsetMinutes: -reading.readAt.getTimezoneOffset() };
-    await replaceStepDays({ client, body, throwOnError: true });
+    await replaceStepDays({ client, body });
   } else if (reading.status === 'denied') {
-    await deleteStepDays({ client, throwOnError: true });
+    await deleteStepDays({ client });
   }
 }

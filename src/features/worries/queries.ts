@@ -51,7 +51,6 @@ export function useAnswers(worryId: string) {
   return useInfiniteQuery({
     ...listAnswersInfiniteOptions({ path: { worry_id: worryId } }),
     ...CURSOR_PAGINATION,
-    initialPageParam: '',
   });
 }
 

@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { BottomSheet } from '@/components/layout/BottomSheet';
 import { selectDraft } from '@/features/drafts/draftsSlice';
-import { removeBlankText } from '@/features/drafts/elements';
+import { getDraftBody } from '@/features/drafts/localDraft';
 import { PostPreview } from '@/features/gallery/PostPreview';
 import { useAppSelector } from '@/hooks/useAppStore';
 
@@ -20,8 +20,7 @@ export function OpenLetterSheet({ draftId, onConfirm, onClose }: OpenLetterSheet
   const { t } = useTranslation();
   const draft = useAppSelector((state) => selectDraft(state, draftId));
   if (!draft) return null;
-  const { paper, stamp, sendAt, elements } = draft.content;
-  const media = Object.values(draft.media).map(({ info }) => info);
+  const { sendAt } = draft.content;
 
   const confirmPublication = () => {
     onClose();
@@ -45,7 +44,7 @@ export function OpenLetterSheet({ draftId, onConfirm, onClose }: OpenLetterSheet
           kind: 'openLetter',
           title: '',
           note: '',
-          body: { paper, stamp, elements: removeBlankText(elements), media },
+          body: getDraftBody(draft),
         }}
         publishAt={sendAt}
       />

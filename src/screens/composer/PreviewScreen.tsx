@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { selectDraft } from '@/features/drafts/draftsSlice';
-import { removeBlankText } from '@/features/drafts/elements';
+import { getDraftBody } from '@/features/drafts/localDraft';
 import { getRecipientName } from '@/features/drafts/recipientName';
 import { LetterReader } from '@/features/letters/LetterReader';
 import { useProfile } from '@/features/profile/queries';
@@ -28,11 +28,11 @@ export function PreviewScreen() {
       </Screen>
     );
   }
-  const { paper, stamp, trigger, recipient, sendAt, elements } = draft.content;
-  const media = Object.values(draft.media).map(({ info }) => info);
+  const { trigger, recipient, sendAt } = draft.content;
+
   return (
     <LetterReader
-      body={{ paper, stamp, elements: removeBlankText(elements), media }}
+      body={getDraftBody(draft)}
       trigger={trigger}
       isFirstView
       senderName={profile?.nickname ?? ''}

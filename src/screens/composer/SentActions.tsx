@@ -12,7 +12,7 @@ export function SentActions({ attempt }: { attempt: SendAttempt }) {
   const { t } = useTranslation();
   const offerNotifications = useOfferNotifications();
 
-  const finish = () => {
+  const closeComposer = () => {
     goBack();
     void offerNotifications('letterSent');
   };
@@ -21,7 +21,7 @@ export function SentActions({ attempt }: { attempt: SendAttempt }) {
   return (
     <>
       {needsLink && <GetLinkButton letterId={attempt.draftId} />}
-      <Button variant={needsLink ? 'text' : 'filled'} label={t('common.done')} onPress={finish} />
+      <Button variant={needsLink ? 'text' : 'filled'} label={t('common.done')} onPress={closeComposer} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/feedback/LoadingState';
@@ -8,6 +9,7 @@ import { Text } from '@/components/Text';
 import { selectDraft, selectUploadFraction } from '@/features/drafts/draftsSlice';
 import { listPendingUploads } from '@/features/drafts/localDraft';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { sumBy } from '@/lib/numbers';
 import type { RootState } from '@/store';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
@@ -17,7 +19,7 @@ function selectPendingUploads(state: RootState, draftId: string) {
 }
 
 function selectPendingBytes(state: RootState, draftId: string): number {
-  return selectPendingUploads(state, draftId).reduce((sum, { byteSize }) => sum + byteSize, 0);
+  return sumBy(selectPendingUploads(state, draftId), ({ byteSize }) => byteSize);
 }
 
 function selectSentBytes(state: RootState, draftId: string): number {
@@ -38,8 +40,8 @@ export function UploadProgress({ draftId, onCancel }: { draftId: string; onCance
   const label = t('composer.sending.uploading', { percent });
   return (
     <View style={styles.container}>
-      <View role="progressbar" aria-label={label} style={styles.track}>
-        <View style={[styles.bar, { width: `${percent}%` }]} />
+      <View style={styles.progress}>
+        <ProgressBar aria-label={label} progress={percent / 100} style={styles.track} />
       </View>
       <Text aria-hidden variant="caption" color="onSurfaceVariant" align="center">
         {label}
@@ -51,12 +53,6 @@ export function UploadProgress({ draftId, onCancel }: { draftId: string; onCance
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
-  track: {
-    width: 230,
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radii.full,
-    backgroundColor: colors.outlineVariant,
-  },
-  bar: { height: '100%', backgroundColor: colors.primary },
+  progress: { width: 230, height: 6 },
+  track: { height: 6, borderRadius: radii.full, backgroundColor: colors.outlineVariant },
 }));

@@ -9,13 +9,12 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatSendTime } from '@/features/composer/schedule';
 import { discardDraft } from '@/features/drafts/draftThunks';
-import { getPlainText, removeBlankText } from '@/features/drafts/elements';
+import { getTextExcerpt, removeBlankText } from '@/features/drafts/elements';
 import { hasUnsyncedChanges, type LocalDraft } from '@/features/drafts/localDraft';
 import { getRecipientName } from '@/features/drafts/recipientName';
 import { StampImage } from '@/features/stationery/StampImage';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { formatListDate } from '@/i18n/format';
-import { truncateCharacters } from '@/lib/text';
 import { type ColorName, createThemedStyles, spacing } from '@/theme';
 
 const MAX_EXCERPT_CHARACTERS = 120;
@@ -27,7 +26,7 @@ export function DraftListRow({ draft, now }: { draft: LocalDraft; now: Date }) {
   const confirm = useConfirm();
   const { recipient, elements, stamp, sendAt } = draft.content;
   const title = recipient ? getRecipientName(recipient) : t('drafts.noRecipient');
-  const text = truncateCharacters(getPlainText(elements).replace(/\s+/g, ' ').trim(), MAX_EXCERPT_CHARACTERS);
+  const text = getTextExcerpt(elements, MAX_EXCERPT_CHARACTERS);
   const kindNames = new Set(removeBlankText(elements).map(({ kind }) => t(`composer.kinds.${kind}`)));
 
   const confirmDeletion = async () => {

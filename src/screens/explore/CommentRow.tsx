@@ -5,7 +5,7 @@ import type { PostComment } from '@/api/generated/types.gen';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { openAuthor } from '@/features/gallery/navigation';
+import { openAuthor } from '@/features/gallery/routes';
 import { UnderReviewNotice } from '@/features/moderation/UnderReviewNotice';
 import { getDisplayName } from '@/features/profile/displayName';
 import { UserAvatar } from '@/features/profile/UserAvatar';

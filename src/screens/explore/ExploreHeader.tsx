@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import { PageTitle } from '@/components/layout/PageTitle';
-import { openAuthor } from '@/features/gallery/navigation';
+import { openAuthor } from '@/features/gallery/routes';
 import { useUserId } from '@/features/session/useUserId';
 import { BlueBirdCard } from '@/features/worries/BlueBirdCard';
 

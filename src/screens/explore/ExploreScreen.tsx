@@ -6,9 +6,9 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { PaginatedList } from '@/components/PaginatedList';
 import { TabStrip } from '@/components/TabStrip';
-import { composeOpenLetter } from '@/features/gallery/navigation';
 import { PostCard } from '@/features/gallery/PostCard';
 import { usePosts } from '@/features/gallery/queries';
+import { composeOpenLetter } from '@/features/gallery/routes';
 import { StampFan } from '@/features/gallery/StampFan';
 import { useNow } from '@/services/clock';
 

@@ -9,10 +9,10 @@ import { useConfirmDiscard } from '@/components/feedback/useConfirmDiscard';
 import { MessageBar } from '@/components/form/MessageBar';
 import { usePageItems, usePaginationProps } from '@/components/PaginatedList';
 import { Text } from '@/components/Text';
-import { openAuthor } from '@/features/gallery/navigation';
 import { PostArticle } from '@/features/gallery/PostArticle';
 import { PostCounts } from '@/features/gallery/PostCounts';
 import { useComments, useCreateComment } from '@/features/gallery/queries';
+import { openAuthor } from '@/features/gallery/routes';
 import { UnderReviewNotice } from '@/features/moderation/UnderReviewNotice';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useNow } from '@/services/clock';
@@ -37,7 +37,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
   const comments = usePageItems(query.data);
   const paginationProps = usePaginationProps(query);
   const createComment = useCreateComment();
-  const { openMenu, menuElement } = useCommentMenu();
+  const { openMenu, menuSheets } = useCommentMenu();
   const refreshControl = useRefreshControl(() => Promise.all([refetchPost(), query.refetch()]));
   const [isDirty, setIsDirty] = useState(false);
   useConfirmDiscard(isDirty);
@@ -88,7 +88,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
         onDirtyChange={setIsDirty}
         onSend={(text) => createComment.mutateAsync({ path: { post_id: post.id }, body: { text } })}
       />
-      {menuElement}
+      {menuSheets}
     </>
   );
 }

@@ -1,21 +1,20 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PostComment } from '@/api/generated/types.gen';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
-import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
+import { type SheetAction } from '@/components/layout/ActionSheet';
+import { useItemMenu } from '@/components/layout/useItemMenu';
 import { useDeleteComment } from '@/features/gallery/queries';
 import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 import { useUserId } from '@/features/session/useUserId';
 
-/** One menu for the whole thread, since the list recycles its rows. */
+/** Returns a function that opens a comment's menu, and the sheets to render. */
 export function useCommentMenu() {
   const { t } = useTranslation();
   const userId = useUserId();
   const confirm = useConfirm();
   const deleteComment = useDeleteComment();
   const { createReportAction, createBlockAction, reportSheet } = useSafetyActions();
-  const [selectedComment, setSelectedComment] = useState<PostComment | null>(null);
 
   const confirmDeletion = async (commentId: string) => {
     const isConfirmed = await confirm({
@@ -35,17 +34,16 @@ export function useCommentMenu() {
     return [{ label: t('gallery.deleteComment'), icon: 'trash-outline', isDestructive: true, onPress }];
   };
 
+  const { openMenu, menuSheet } = useItemMenu((comment: PostComment) => ({
+    title: t('gallery.comment'),
+    actions: createActions(comment),
+  }));
+
   return {
-    openMenu: setSelectedComment,
-    menuElement: (
+    openMenu,
+    menuSheets: (
       <>
-        {selectedComment && (
-          <ActionSheet
-            title={t('gallery.comment')}
-            actions={createActions(selectedComment)}
-            onClose={() => setSelectedComment(null)}
-          />
-        )}
+        {menuSheet}
         {reportSheet}
       </>
     ),

@@ -7,6 +7,7 @@ import { PhotoFrame } from '@/components/artwork/PhotoFrame';
 import { Touchable } from '@/components/Touchable';
 import { PhotoViewer } from '@/features/letters/PhotoViewer';
 import { MediaImage } from '@/features/media/MediaImage';
+import { clamp } from '@/lib/numbers';
 import { spacing } from '@/theme';
 
 const MIN_ASPECT_RATIO = 3 / 4;
@@ -15,7 +16,7 @@ const MAX_ASPECT_RATIO = 2;
 export function TimelinePhoto({ photo: { key, width, height }, caption }: { photo: MediaInfo; caption: string }) {
   const { t } = useTranslation();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const aspectRatio = Math.min(Math.max(width && height ? width / height : 1, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+  const aspectRatio = clamp(width && height ? width / height : 1, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
   const label = caption || t('intimate.entry.photo');
   return (
     <>

@@ -7,6 +7,7 @@ import { PageTitle } from '@/components/layout/PageTitle';
 import { Screen } from '@/components/layout/Screen';
 import { PaginatedList } from '@/components/PaginatedList';
 import { TabStrip } from '@/components/TabStrip';
+import { DayPrompt } from '@/features/days/DayPrompt';
 import { useMailbox, useUnreadCount } from '@/features/letters/queries';
 import { formatDate } from '@/i18n/format';
 import { useNow } from '@/services/clock';
@@ -15,7 +16,6 @@ import { spacing } from '@/theme';
 import { EmptyMailbox } from './EmptyMailbox';
 import { LetterRow } from './LetterRow';
 import { MailboxActions } from './MailboxActions';
-import { MailboxPrompts } from './MailboxPrompts';
 import { ScheduledList } from './ScheduledList';
 
 const TABS = ['all', 'received', 'sent', 'scheduled'] as const;
@@ -54,7 +54,7 @@ function DeliveredList({ filter, now }: { filter: MailboxFilter; now: Date }) {
   return (
     <PaginatedList
       query={useMailbox(filter)}
-      header={filter === 'all' ? <MailboxPrompts /> : undefined}
+      header={filter === 'all' ? <DayPrompt /> : undefined}
       renderItem={(letter) => <LetterRow letter={letter} now={now} />}
       emptyState={<EmptyMailbox filter={filter} />}
     />

@@ -24,7 +24,7 @@ export function CaseActions({ moderationCase, onSuspend }: CaseActionsProps) {
   const { id, state, targetType, isAutoHidden, canSuspend, suspensionReason } = moderationCase;
   const request = { path: { case_id: id } };
   const isUser = targetType === 'user';
-  const isOutOfSight = isAutoHidden || (state === 'actioned' && !isUser);
+  const isHidden = isAutoHidden || (state === 'actioned' && !isUser);
 
   const confirmRemoval = async () => {
     const isConfirmed = await confirm({
@@ -35,13 +35,13 @@ export function CaseActions({ moderationCase, onSuspend }: CaseActionsProps) {
     });
     if (isConfirmed) removeTarget.mutate(request, { onSuccess: () => showToast(t('moderation.removed')) });
   };
-  const announceRestoration = () => showToast(isOutOfSight ? t('moderation.restored') : t('moderation.kept'));
+  const announceRestoration = () => showToast(isHidden ? t('moderation.restored') : t('moderation.kept'));
 
   return (
     <View style={styles.actions}>
-      {(state === 'open' || isOutOfSight) && (
+      {(state === 'open' || isHidden) && (
         <Button
-          label={isOutOfSight ? t('moderation.restore') : t('moderation.keep')}
+          label={isHidden ? t('moderation.restore') : t('moderation.keep')}
           variant="tonal"
           isCompact
           isLoading={restoreTarget.isPending}

@@ -1,11 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { OrderDetail } from '@/api/generated/types.gen';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
-import { useToast } from '@/components/feedback/ToastProvider';
+import { useCopyText } from '@/components/feedback/useCopyText';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -77,11 +76,7 @@ function OrderHeader({ order }: { order: OrderDetail }) {
 
 function TrackingRow({ carrier, trackingNumber }: { carrier: string | null; trackingNumber: string }) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const copyNumber = async () => {
-    await setStringAsync(trackingNumber);
-    showToast(t('common.copied'));
-  };
+  const copyText = useCopyText();
   return (
     <ListRow
       icon="barcode-outline"
@@ -93,7 +88,7 @@ function TrackingRow({ carrier, trackingNumber }: { carrier: string | null; trac
           label={t('goods.orders.copyNumber')}
           color="primary"
           size={20}
-          onPress={copyNumber}
+          onPress={() => copyText(trackingNumber)}
         />
       }
     />

@@ -14,7 +14,7 @@ const TONES = {
   failure: { fill: 'tertiaryContainer', content: 'tertiary' },
 } satisfies Record<string, Record<string, ColorName>>;
 
-export type PaymentTone = keyof typeof TONES;
+type PaymentTone = keyof typeof TONES;
 
 interface PaymentBodyProps {
   order: OrderDetail;

@@ -18,7 +18,7 @@ import { spacing } from '@/theme';
 
 import { OutboxMessageRow } from './OutboxMessageRow';
 import { StoredMessageRow } from './StoredMessageRow';
-import { useMessageOptions } from './useMessageOptions';
+import { useMessageMenu } from './useMessageMenu';
 
 // A new message scrolls into view only for a reader who is near the newest one.
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
@@ -34,7 +34,7 @@ export function Chat({ roomId, history, onDirtyChange }: ChatProps) {
   const now = useNow();
   const listRef = useRef<FlatList<ChatRow>>(null);
   const outbox = useOutbox(roomId);
-  const { showOptions, optionSheets } = useMessageOptions();
+  const { openMenu, menuSheets } = useMessageMenu();
   const rows = createChatRows(usePageItems(history.data), outbox.messages);
 
   const sendText = async (text: string) => {
@@ -52,7 +52,7 @@ export function Chat({ roomId, history, onDirtyChange }: ChatProps) {
         message={row.message}
         dayHeading={row.isFirstOfDay ? formatDayHeading(row.message.createdAt, now) : undefined}
         isFirstOfGroup={row.isFirstOfGroup}
-        onShowOptions={() => showOptions(row.message)}
+        onOpenMenu={() => openMenu(row.message)}
       />
     ) : (
       <OutboxMessageRow
@@ -96,7 +96,7 @@ export function Chat({ roomId, history, onDirtyChange }: ChatProps) {
         onSend={sendText}
         onDirtyChange={onDirtyChange}
       />
-      {optionSheets}
+      {menuSheets}
     </>
   );
 }

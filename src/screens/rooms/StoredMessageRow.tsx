@@ -19,10 +19,10 @@ interface StoredMessageRowProps {
   message: RoomMessageView;
   dayHeading?: string;
   isFirstOfGroup: boolean;
-  onShowOptions(): void;
+  onOpenMenu(): void;
 }
 
-export function StoredMessageRow({ message, dayHeading, isFirstOfGroup, onShowOptions }: StoredMessageRowProps) {
+export function StoredMessageRow({ message, dayHeading, isFirstOfGroup, onOpenMenu }: StoredMessageRowProps) {
   const { t } = useTranslation();
   const isOwn = message.author.id === useUserId();
   const time = formatDate(message.createdAt, 'time');
@@ -51,8 +51,8 @@ export function StoredMessageRow({ message, dayHeading, isFirstOfGroup, onShowOp
         </View>
         <Touchable
           accessibilityHint={t('rooms.messageOptions')}
-          onPress={onShowOptions}
-          onLongPress={onShowOptions}
+          onPress={onOpenMenu}
+          onLongPress={onOpenMenu}
           style={styles.bubble}
         >
           <MessageBubble text={message.text} isOwn={isOwn} />

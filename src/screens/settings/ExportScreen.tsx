@@ -16,9 +16,9 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { useDownloadExport, useLatestExport, useStartExport } from '@/features/account/queries';
 import { formatDate, formatNumber } from '@/i18n/format';
+import { toMegabytes } from '@/lib/bytes';
 import { radii, spacing } from '@/theme';
 
-const BYTES_PER_MEGABYTE = 1_000_000;
 const CONTENTS = [
   { key: 'letters', icon: 'mail-open-outline' },
   { key: 'media', icon: 'images-outline' },
@@ -79,7 +79,7 @@ function ExportControls({ summary }: { summary: ExportSummary | null }) {
     );
   }
   if (summary?.state === 'ready') {
-    const megabytes = formatNumber(Math.ceil((summary.byteSize ?? 0) / BYTES_PER_MEGABYTE));
+    const megabytes = formatNumber(Math.ceil(toMegabytes(summary.byteSize ?? 0)));
     return (
       <>
         <Text variant="caption" color="onSurfaceVariant" align="center">

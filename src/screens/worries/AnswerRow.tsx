@@ -22,12 +22,12 @@ interface AnswerRowProps {
   answer: AnswerView;
   envelopeIds: string[];
   now: Date;
-  onShowOptions(): void;
+  onOpenMenu(): void;
   /** Absent unless the viewer may send a reward. */
   onReward?(): void;
 }
 
-export function AnswerRow({ worry, answer, envelopeIds, now, onShowOptions, onReward }: AnswerRowProps) {
+export function AnswerRow({ worry, answer, envelopeIds, now, onOpenMenu, onReward }: AnswerRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { mutate: thankAnswer, variables, isError } = useThankAnswer();
@@ -59,7 +59,7 @@ export function AnswerRow({ worry, answer, envelopeIds, now, onShowOptions, onRe
           size={18}
           color="onSurfaceVariant"
           label={t('worries.answerOptions')}
-          onPress={onShowOptions}
+          onPress={onOpenMenu}
         />
       </View>
       <Text variant="excerpt" selectable>

@@ -18,7 +18,7 @@ import { useWorries } from '@/features/worries/queries';
 import { useNow } from '@/services/clock';
 import { createThemedStyles, spacing } from '@/theme';
 
-import { useWorryOptions } from './useWorryOptions';
+import { useWorryMenu } from './useWorryMenu';
 import { WorryRow } from './WorryRow';
 
 const FEEDS: WorryFeed[] = ['needsAnswer', 'latest', 'mine'];
@@ -29,7 +29,7 @@ export function BlueBirdScreen() {
   const now = useNow();
   const [feed, setFeed] = useState<WorryFeed>('needsAnswer');
   const worries = useWorries(feed);
-  const { showOptions, optionSheets } = useWorryOptions();
+  const { openMenu, menuSheets } = useWorryMenu();
 
   const header = (
     <>
@@ -57,7 +57,7 @@ export function BlueBirdScreen() {
         <PaginatedList
           query={worries}
           header={header}
-          renderItem={(worry) => <WorryRow worry={worry} now={now} onShowOptions={() => showOptions(worry)} />}
+          renderItem={(worry) => <WorryRow worry={worry} now={now} onOpenMenu={() => openMenu(worry)} />}
           emptyState={
             <EmptyState
               picture={<PerchedBird />}
@@ -70,7 +70,7 @@ export function BlueBirdScreen() {
       <BottomBar>
         <Button label={t('worries.post')} onPress={() => router.push('/blue-bird/new')} />
       </BottomBar>
-      {optionSheets}
+      {menuSheets}
     </Screen>
   );
 }

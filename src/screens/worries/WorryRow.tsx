@@ -15,10 +15,10 @@ import { formatAnswerStatus, formatByline } from './worryText';
 interface WorryRowProps {
   worry: WorryView;
   now: Date;
-  onShowOptions(): void;
+  onOpenMenu(): void;
 }
 
-export function WorryRow({ worry, now, onShowOptions }: WorryRowProps) {
+export function WorryRow({ worry, now, onOpenMenu }: WorryRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isAnswerable = !worry.isMine && !worry.isResolved;
@@ -35,7 +35,7 @@ export function WorryRow({ worry, now, onShowOptions }: WorryRowProps) {
           size={18}
           color="onSurfaceVariant"
           label={t('worries.worryOptions')}
-          onPress={onShowOptions}
+          onPress={onOpenMenu}
         />
       </View>
       <Touchable onPress={openWorry}>

@@ -16,14 +16,14 @@ import { Text } from '@/components/Text';
 import { useCreateAnswer, useWorry } from '@/features/worries/queries';
 import { goBack } from '@/lib/navigation';
 
-import { useWorryOptions } from './useWorryOptions';
+import { useWorryMenu } from './useWorryMenu';
 import { WorryThread } from './WorryThread';
 
 export function WorryScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useWorry(id);
-  const { showOptions, optionSheets } = useWorryOptions(goBack);
+  const { openMenu, menuSheets } = useWorryMenu(goBack);
   const worry = getErrorCode(query.error) === 'not_found' ? undefined : query.data;
 
   if (!worry) {
@@ -39,12 +39,12 @@ export function WorryScreen() {
       <TopBar
         title={t('worries.title')}
         actions={
-          <IconButton icon="ellipsis-horizontal" label={t('worries.worryOptions')} onPress={() => showOptions(worry)} />
+          <IconButton icon="ellipsis-horizontal" label={t('worries.worryOptions')} onPress={() => openMenu(worry)} />
         }
       />
       <WorryThread worry={worry} onRefresh={query.refetch} />
       <AnswerBar worry={worry} />
-      {optionSheets}
+      {menuSheets}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { useAnswers, useWorryRewards } from '@/features/worries/queries';
 import { useNow } from '@/services/clock';
 
 import { AnswerRow } from './AnswerRow';
-import { useAnswerOptions } from './useAnswerOptions';
+import { useAnswerMenu } from './useAnswerMenu';
 import { WorryHeader } from './WorryHeader';
 
 export function WorryThread({ worry, onRefresh }: { worry: WorryDetail; onRefresh(): Promise<unknown> }) {
@@ -21,7 +21,7 @@ export function WorryThread({ worry, onRefresh }: { worry: WorryDetail; onRefres
   const answers = useAnswers(worry.id);
   const rewards = useWorryRewards(worry.id);
   const isRewardable = useServerConfig().data?.areRewardsEnabled && worry.isMine;
-  const { showOptions, optionSheets } = useAnswerOptions(worry.id);
+  const { openMenu, menuSheets } = useAnswerMenu(worry.id);
   // An answerId of null stands for everyone who answered.
   const [rewardTarget, setRewardTarget] = useState<{ answerId: string | null } | null>(null);
 
@@ -46,7 +46,7 @@ export function WorryThread({ worry, onRefresh }: { worry: WorryDetail; onRefres
             answer={answer}
             envelopeIds={listEnvelopeIds(answer.id)}
             now={now}
-            onShowOptions={() => showOptions(answer)}
+            onOpenMenu={() => openMenu(answer)}
             onReward={isRewardable ? () => setRewardTarget({ answerId: answer.id }) : undefined}
           />
         )}
@@ -58,7 +58,7 @@ export function WorryThread({ worry, onRefresh }: { worry: WorryDetail; onRefres
           />
         }
       />
-      {optionSheets}
+      {menuSheets}
       {rewardTarget && (
         <RedEnvelopeSheet
           isReward

@@ -72,7 +72,7 @@ export function EditablePhoto({ draftId, element, media }: EditablePhotoProps) {
 function CaptionForm({ caption, onSave }: { caption: string; onSave(caption: string): void }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({ resolver: zodResolver(captionSchema), defaultValues: { caption } });
-  const submit = handleSubmit((values) => onSave(values.caption));
+  const submitForm = handleSubmit((values) => onSave(values.caption));
   return (
     <>
       <FormTextField
@@ -82,9 +82,9 @@ function CaptionForm({ caption, onSave }: { caption: string; onSave(caption: str
         isLabelHidden
         characterLimit={MAX_CAPTION_CHARACTERS}
         returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
-      <Button label={t('common.save')} onPress={submit} />
+      <Button label={t('common.save')} onPress={submitForm} />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 
-import { type DraftElement, getPlainText } from '@/features/drafts/elements';
-import { truncateCharacters } from '@/lib/text';
+import { type DraftElement, getTextExcerpt } from '@/features/drafts/elements';
 
 const MAX_NAME_CHARACTERS = 60;
 
@@ -10,5 +9,5 @@ export function describeElement(element: DraftElement): string {
   if (element.kind === 'sticker') return t(`stationery.stickers.${element.sticker}`);
   if (element.kind === 'photo' && element.caption) return element.caption;
   if (element.kind !== 'text') return t(`composer.kinds.${element.kind}`);
-  return truncateCharacters(getPlainText([element]).replace(/\s+/g, ' ').trim(), MAX_NAME_CHARACTERS);
+  return getTextExcerpt([element], MAX_NAME_CHARACTERS);
 }

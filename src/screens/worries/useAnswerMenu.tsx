@@ -1,18 +1,17 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AnswerView } from '@/api/generated/types.gen';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
-import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
+import { type SheetAction } from '@/components/layout/ActionSheet';
+import { useItemMenu } from '@/components/layout/useItemMenu';
 import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 import { useDeleteAnswer } from '@/features/worries/queries';
 
 /** Returns a function that opens an answer's menu, and the sheets to render. */
-export function useAnswerOptions(worryId: string) {
+export function useAnswerMenu(worryId: string) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const deleteAnswer = useDeleteAnswer();
-  const [answer, setAnswer] = useState<AnswerView | null>(null);
   const { createReportAction, reportSheet } = useSafetyActions();
 
   const confirmDelete = async (answerId: string) => {
@@ -29,13 +28,18 @@ export function useAnswerOptions(worryId: string) {
       ? { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: () => confirmDelete(id) }
       : createReportAction({ targetType: 'answer', targetId: id });
 
-  const optionSheets = (
-    <>
-      {answer && (
-        <ActionSheet title={t('worries.answer')} actions={[getAction(answer)]} onClose={() => setAnswer(null)} />
-      )}
-      {reportSheet}
-    </>
-  );
-  return { showOptions: setAnswer, optionSheets };
+  const { openMenu, menuSheet } = useItemMenu((answer: AnswerView) => ({
+    title: t('worries.answer'),
+    actions: [getAction(answer)],
+  }));
+
+  return {
+    openMenu,
+    menuSheets: (
+      <>
+        {menuSheet}
+        {reportSheet}
+      </>
+    ),
+  };
 }

@@ -1,22 +1,21 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WorryView } from '@/api/generated/types.gen';
 import { useConfirm } from '@/components/feedback/ConfirmProvider';
 import { useToast } from '@/components/feedback/ToastProvider';
-import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
+import { type SheetAction } from '@/components/layout/ActionSheet';
+import { useItemMenu } from '@/components/layout/useItemMenu';
 import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 import { useDeleteWorry, useHideWorry, useUpdateWorryResolution } from '@/features/worries/queries';
 
 /** Returns a function that opens a worry's menu, and the sheets to render. `onRemoved` follows Hide and Delete. */
-export function useWorryOptions(onRemoved?: () => void) {
+export function useWorryMenu(onRemoved?: () => void) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
   const hideWorry = useHideWorry();
   const deleteWorry = useDeleteWorry();
   const updateResolution = useUpdateWorryResolution();
-  const [worry, setWorry] = useState<WorryView | null>(null);
   const { createReportAction, reportSheet } = useSafetyActions();
 
   const confirmDelete = async (worryId: string) => {
@@ -52,17 +51,19 @@ export function useWorryOptions(onRemoved?: () => void) {
     createReportAction({ targetType: 'worry', targetId: id }),
   ];
 
-  const optionSheets = (
-    <>
-      {worry && (
-        <ActionSheet
-          title={worry.isMine ? t('worries.yours') : t('worries.worry')}
-          actions={worry.isMine ? listAuthorActions(worry) : listReaderActions(worry)}
-          onClose={() => setWorry(null)}
-        />
-      )}
-      {reportSheet}
-    </>
+  const { openMenu, menuSheet } = useItemMenu((worry: WorryView) =>
+    worry.isMine
+      ? { title: t('worries.yours'), actions: listAuthorActions(worry) }
+      : { title: t('worries.worry'), actions: listReaderActions(worry) },
   );
-  return { showOptions: setWorry, optionSheets };
+
+  return {
+    openMenu,
+    menuSheets: (
+      <>
+        {menuSheet}
+        {reportSheet}
+      </>
+    ),
+  };
 }

@@ -53,7 +53,7 @@ function FlyingCoin({ x, y, size, progress }: (typeof COINS)[number] & { progres
 }
 
 /** The seal spins, the flap lifts, and a note with the amount rises among coins. Reduced motion shows the end. */
-export function OpeningEnvelope({ amount, greeting }: { amount: string; greeting: string }) {
+export function OpeningRedEnvelope({ amount, greeting }: { amount: string; greeting: string }) {
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear })), [progress]);
 

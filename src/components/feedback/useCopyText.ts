@@ -1,0 +1,15 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from './ToastProvider';
+
+/** Returns a function that puts text on the clipboard and says so. */
+export function useCopyText(): (text: string) => Promise<void> {
+  const { t } = useTranslation();
+  const showToast = useToast();
+
+  return async (text) => {
+    await setStringAsync(text);
+    showToast(t('common.copied'));
+  };
+}
