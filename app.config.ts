@@ -88,6 +88,7 @@ const config: ExpoConfig = {
     ],
     'react-native-health-connect',
     './plugins/withStepRationale',
+    './plugins/withDraftStorageSize',
     'expo-background-task',
     // Health Connect needs Android 8.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
