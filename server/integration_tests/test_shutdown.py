@@ -33,6 +33,11 @@ async def test_worker_finishes_a_running_job_after_sigterm(deployment, lena, mei
     async def is_stopping():
         return "worker_stopping" in deployment.read_logs()
 
+    async def is_push_queue_empty():
+        return not await deployment.postgres.execute_sql("SELECT id FROM jobs WHERE kind = 'send_pushes'")
+
+    # A held push about the friendship would delay the letter's.
+    await wait_until(is_push_queue_empty)
     deployment.push.may_respond.clear()
     letter_id = await send_letter(lena, to=mei)
     await users.wait_for_push(deployment, letter_id)
