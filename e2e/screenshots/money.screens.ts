@@ -1,7 +1,7 @@
 import { expect, getButton, getText } from '../support/fixtures';
 import { createEnvelopeItem, createOrder, openCheckout, payOrder, sendEnvelope } from '../support/payments';
 import { captureScreen, CHINESE, DARK, SMALL_PHONE, test } from '../support/screenshots';
-import { advanceClock, createDraft, createFriends, createUser, getSampleLogin } from '../support/server';
+import { advanceClock, callApi, createDraft, createFriends, createUser, getSampleLogin } from '../support/server';
 
 const HARDEST_CASE = { ...DARK, ...CHINESE, ...SMALL_PHONE };
 
@@ -92,4 +92,19 @@ test('Wallet', async ({ openApp }) => {
   await captureScreen(page, 'money/withdraw-confirm');
   await captureScreen(await openApp(lena, '/wallet', HARDEST_CASE), 'money/wallet-dark-chinese-small');
   await captureScreen(await openApp(await createUser('Ben'), '/wallet'), 'money/wallet-empty');
+});
+
+test('A reward whose worry was deleted', async ({ openApp }) => {
+  const [lena, mei] = await createFriends();
+  const worry = await callApi(lena, 'POST', '/worries', { text: 'How do grown-ups make friends?' });
+  await callApi(mei, 'POST', `/worries/${worry.id}/answers`, { text: 'Join the same class every week.' });
+  const terms = { amountCents: 520, greeting: '', shareCount: 1 };
+  await payOrder(lena, { kind: 'reward', worryId: worry.id, answerId: null, ...terms });
+  await callApi(lena, 'DELETE', `/worries/${worry.id}`);
+
+  const page = await openApp(mei, '/wallet');
+  await expect(getButton(page, /A thank-you is waiting/)).toBeVisible();
+  await captureScreen(page, 'money/wallet-claimable-reward');
+  await getButton(page, /A thank-you is waiting/).click();
+  await expect(getButton(page, /^Claim/)).toBeVisible();
 });

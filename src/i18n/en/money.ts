@@ -85,6 +85,8 @@ export const money = {
     title: 'Wallet',
     subtitle: 'Red envelopes you claim, and refunds',
     balance: 'Balance',
+    claimableReward: 'A thank-you is waiting for you',
+    claimableRewardHint: 'From someone you helped in Blue bird',
     history: 'History',
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'When you claim a red envelope, the money lands here and you can withdraw it.',

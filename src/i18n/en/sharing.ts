@@ -19,7 +19,7 @@ export const sharing = {
         'Anyone with the link can read this letter in a browser, from the day it arrives. It never shows an address, gift or red envelope.',
       forRecipient: 'The writer has made a link to this letter. Anyone who has it can read the letter in a browser.',
       none: 'This letter has no link. If the writer makes one, you can switch it off here.',
-      takenDown: 'The recipient switched this letter’s link off for good.',
+      takenDown: 'The recipient or a moderator took this letter’s link down.',
     },
   },
   export: {
@@ -50,5 +50,5 @@ export const sharing = {
 } as const;
 
 export const sharingErrors = {
-  link_taken_down: 'The recipient took this letter’s link down.',
+  link_taken_down: 'The recipient or a moderator took this letter’s link down.',
 } as const;

@@ -81,6 +81,8 @@ export const money = {
     title: '钱包',
     subtitle: '领到的红包和退款都在这里',
     balance: '余额',
+    claimableReward: '有一个感谢红包待领取',
+    claimableRewardHint: '来自你在青鸟帮助过的人',
     history: '明细',
     emptyTitle: '还没有记录',
     emptyMessage: '领取红包后，钱会存到这里，随时可以提现。',

@@ -16,7 +16,7 @@ export const sharing = {
       forWriter: '信送达之后，任何持有链接的人都能在浏览器里阅读。页面不会显示地址、礼物或红包。',
       forRecipient: '写信人为这封信生成了链接，任何持有链接的人都能在浏览器里阅读。',
       none: '这封信没有链接。如果写信人生成了链接，你可以在这里关闭它。',
-      takenDown: '收信人已永久关闭这封信的链接。',
+      takenDown: '收信人或管理员已关闭这封信的链接。',
     },
   },
   export: {
@@ -47,5 +47,5 @@ export const sharing = {
 };
 
 export const sharingErrors = {
-  link_taken_down: '收信人已关闭这封信的链接。',
+  link_taken_down: '收信人或管理员已关闭这封信的链接。',
 };

@@ -11,6 +11,7 @@ import { useWallet, useWalletEntries } from '@/features/wallet/queries';
 import { WalletCard } from '@/features/wallet/WalletCard';
 import { useNow } from '@/services/clock';
 
+import { ClaimableRewards } from './ClaimableRewards';
 import { WalletEntryRow } from './WalletEntryRow';
 
 export function WalletScreen() {
@@ -30,6 +31,7 @@ export function WalletScreen() {
           <>
             <PageTitle title={t('money.wallet.title')} subtitle={t('money.wallet.subtitle')} />
             <WalletCard />
+            <ClaimableRewards />
             {hasEntries && <SectionHeading title={t('money.wallet.history')} />}
           </>
         }
