@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { typeLetter } from './support/composer';
 import { expect, getButton, getText, test } from './support/fixtures';
 import { createMediaElement } from './support/media';
 import { restartOffline, waitForStoredText } from './support/offline';
-import { callApi, createFriends, createTextElement, type Login, sendLetter } from './support/server';
+import { callApi, createFriends, createTextElement, createUser, type Login, sendLetter } from './support/server';
 
 const LETTER_TEXT = 'The plum tree flowered.';
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -93,4 +94,24 @@ test('search finds a letter by Chinese text', async ({ openApp }) => {
   await page.getByRole('textbox').fill('梅花');
 
   await expect(getRow(page, /Mei Unread/)).toHaveText([/院子里的梅花开了/]);
+});
+
+test('Write to Future me schedules the letter', async ({ openApp }) => {
+  const page = await openApp(await createUser('Lena'));
+  await getButton(page, 'Write to Future me').click();
+  await typeLetter(page, LETTER_TEXT);
+
+  await getButton(page, 'Send').click();
+
+  await expect(page.getByRole('heading', { name: 'Sealed and scheduled' })).toBeVisible();
+});
+
+test('a Mailbox with only a scheduled letter leads to it', async ({ openApp }) => {
+  const [lena, mei] = await createFriends();
+  await sendLetter(lena, mei, LETTER_TEXT, { sendAt: new Date(Date.now() + DAY_MS).toISOString() });
+  const page = await openApp(lena);
+
+  await getButton(page, 'See what’s scheduled').click();
+
+  await expect(getRow(page, /To Mei/)).toBeVisible();
 });

@@ -17,7 +17,7 @@ export async function scaleText(page: Page, fontScale: number) {
       return fiber.memoizedProps?.maxFontSizeMultiplier ?? getScaleLimit(fiber.return);
     }
 
-    const selector = ':is([dir=auto], input, textarea, [contenteditable]):not([data-scaled])';
+    const selector = ':is([dir=auto], [dir=auto] span, input, textarea, [contenteditable]):not([data-scaled])';
     const measurements = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
       const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
       const { fontSize, lineHeight } = getComputedStyle(element);

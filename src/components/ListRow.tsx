@@ -16,17 +16,19 @@ export interface ListRowProps {
   /** Shown in place of the chevron. It may hold controls only if the row has no `onPress`. */
   trailing?: ReactNode;
   color?: ColorName;
+  hasDivider?: boolean;
   onPress?(): void;
 }
 
 /** An unboxed row above a hairline. */
-export function ListRow({ title, subtitle, icon, leading, trailing, color, onPress }: ListRowProps) {
+export function ListRow({ title, subtitle, icon, leading, trailing, color, hasDivider = true, onPress }: ListRowProps) {
   const styles = useStyles();
+  const rowStyle = [styles.row, hasDivider && styles.divider];
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={color ?? 'primary'} />)}
       <View style={styles.labels}>
-        <Text variant="label" color={color} numberOfLines={2}>
+        <Text variant="label" color={color} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
@@ -42,9 +44,9 @@ export function ListRow({ title, subtitle, icon, leading, trailing, color, onPre
       )}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -57,8 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 14,
     paddingVertical: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.outlineVariant,
   },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
   labels: { flex: 1 },
 }));

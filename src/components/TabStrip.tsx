@@ -34,7 +34,7 @@ export function TabStrip<Value extends string>({ tabs, selectedValue, onSelect }
               onPress={() => onSelect(value)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <Text variant="control" color={isSelected ? 'primary' : 'onSurfaceVariant'}>
+              <Text variant="control" color={isSelected ? 'primary' : 'onSurfaceVariant'} maxFontSizeMultiplier={1.5}>
                 {label}
               </Text>
             </Touchable>

@@ -13,10 +13,16 @@ export function OfflineBanner() {
   return (
     <View role="alert" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color="inverseOnSurface" />
-      <Text variant="control" color="inverseOnSurface">
+      <Text variant="control" color="inverseOnSurface" maxFontSizeMultiplier={1.4}>
         {t('common.offline')}
       </Text>
-      <Text variant="caption" color="inverseOnSurface" numberOfLines={1} style={styles.hint}>
+      <Text
+        variant="caption"
+        color="inverseOnSurface"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.hint}
+      >
         {t('common.offlineHint')}
       </Text>
     </View>

@@ -24,7 +24,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
   return (
     <BottomSheet title={title} onClose={onClose}>
       <View>
-        {actions.map(({ label, description, icon, isDestructive, onPress }) => (
+        {actions.map(({ label, description, icon, isDestructive, onPress }, index) => (
           <ListRow
             key={label}
             title={label}
@@ -32,6 +32,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
             icon={icon}
             color={isDestructive ? 'error' : undefined}
             trailing={null}
+            hasDivider={index < actions.length - 1}
             onPress={() => {
               onClose();
               onPress();

@@ -37,10 +37,10 @@ export function RedEnvelopeCard({ envelopeId }: { envelopeId: string }) {
       style={styles.card}
     >
       <Touchable style={styles.labels} onPress={() => router.push(`/red-envelopes/${envelopeId}`)}>
-        <Text variant="heading" style={styles.text}>
+        <Text variant="heading" maxFontSizeMultiplier={1.4} style={styles.text}>
           {envelope ? getGreeting(envelope) : t('money.kinds.envelope')}
         </Text>
-        <Text variant="caption" style={styles.text}>
+        <Text variant="caption" maxFontSizeMultiplier={1.6} style={styles.text}>
           {envelope ? describeEnvelope(envelope, now, formatMoney) : fallbackStatus}
         </Text>
       </Touchable>

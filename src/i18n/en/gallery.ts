@@ -27,7 +27,7 @@ export const gallery = {
   comment: 'Comment',
   deleteComment: 'Delete comment',
   deleteCommentTitle: 'Delete your comment?',
-  deleteCommentMessage: 'It can’t be brought back.',
+  deleteCommentMessage: 'This can’t be undone.',
   postMenu: 'This letter',
   block: 'Block {{name}}',
 

@@ -13,6 +13,11 @@ export const mailbox = {
   emptyMessage: 'To a friend, or to yourself a year from now.',
   emptyMessageWithoutFriends: 'Write to yourself a year from now, or to anyone by link or by post.',
   emptyScheduledMessage: 'Write today, and choose when it arrives: tomorrow morning, or in twenty years.',
+  onlyScheduled: {
+    title: 'Waiting for its day',
+    message: 'What you’ve written appears here once it’s delivered.',
+    action: 'See what’s scheduled',
+  },
   write: 'Write a letter',
   writeToFutureMe: 'Write to Future me',
   addFriend: 'Add a friend',

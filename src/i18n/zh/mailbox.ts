@@ -12,6 +12,7 @@ export const mailbox = {
   emptyMessage: '写给朋友，或写给一年后的自己。',
   emptyMessageWithoutFriends: '写给一年后的自己，或用链接、纸质信寄给任何人。',
   emptyScheduledMessage: '今天写下，自己决定何时送达：明天清晨，或二十年后。',
+  onlyScheduled: { title: '静候送达', message: '你写的信送达后会出现在这里。', action: '查看定时信' },
   write: '写一封信',
   writeToFutureMe: '写给未来的我',
   addFriend: '添加好友',

@@ -89,7 +89,12 @@ function Option({ label, isSelected, onPress, children }: OptionProps) {
       style={[styles.option, isSelected && styles.selectedOption]}
     >
       {children}
-      <Text variant="tabLabel" color={isSelected ? 'primary' : 'onSurfaceVariant'} align="center">
+      <Text
+        variant="tabLabel"
+        color={isSelected ? 'primary' : 'onSurfaceVariant'}
+        align="center"
+        maxFontSizeMultiplier={1.1}
+      >
         {label}
       </Text>
     </Touchable>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { IconButton } from '@/components/IconButton';
 import { PageTitle } from '@/components/layout/PageTitle';
@@ -55,7 +56,7 @@ export function DaysScreen() {
               action={{ label: t('days.addFirst'), onPress: openNewDay }}
             />
           ) : (
-            <QueryFallback query={query} />
+            <QueryFallback query={query} loadingState={<ListSkeleton />} />
           )}
         </ScrollBody>
       </Screen>

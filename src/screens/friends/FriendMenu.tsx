@@ -40,8 +40,8 @@ export function FriendMenu({ friend, onClose }: { friend: UserSummary | null; on
       onClose={onClose}
       actions={[
         { label: t('friends.write'), icon: 'create-outline', onPress: writeLetter },
-        { label: t('friends.remove'), icon: 'person-remove-outline', isDestructive: true, onPress: confirmRemoval },
         createReportAction({ targetType: 'user', targetId: id }),
+        { label: t('friends.remove'), icon: 'person-remove-outline', isDestructive: true, onPress: confirmRemoval },
         { label: t('friends.block'), icon: 'ban-outline', isDestructive: true, onPress: () => confirmBlock(friend) },
       ]}
     />

@@ -6,14 +6,26 @@ import { BirdOnEnvelope } from '@/components/artwork/BirdOnEnvelope';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { usePageItems } from '@/components/PaginatedList';
 import { useFriends } from '@/features/friends/queries';
+import { useScheduledLetters } from '@/features/letters/queries';
 
-export function EmptyMailbox({ filter }: { filter: MailboxFilter }) {
+import { useFutureMeAction } from './useFutureMeAction';
+
+export function EmptyMailbox({ filter, onShowScheduled }: { filter: MailboxFilter; onShowScheduled(): void }) {
   const { t } = useTranslation();
   const hasFriends = usePageItems(useFriends().data).length > 0;
-  const futureMeAction = {
-    label: t('mailbox.writeToFutureMe'),
-    onPress: () => router.push('/compose?recipientKind=self'),
-  };
+  const futureMeAction = useFutureMeAction();
+  const hasScheduledLetters = usePageItems(useScheduledLetters().data).length > 0;
+
+  if (hasScheduledLetters && filter !== 'received') {
+    return (
+      <EmptyState
+        picture={<BirdOnEnvelope />}
+        title={t('mailbox.onlyScheduled.title')}
+        message={t('mailbox.onlyScheduled.message')}
+        action={{ label: t('mailbox.onlyScheduled.action'), onPress: onShowScheduled }}
+      />
+    );
+  }
 
   return (
     <EmptyState

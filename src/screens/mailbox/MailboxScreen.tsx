@@ -44,19 +44,30 @@ export function MailboxScreen() {
       {selectedTab === 'scheduled' ? (
         <ScheduledList />
       ) : (
-        <DeliveredList key={selectedTab} filter={selectedTab} now={now} />
+        <DeliveredList
+          key={selectedTab}
+          filter={selectedTab}
+          now={now}
+          onShowScheduled={() => setSelectedTab('scheduled')}
+        />
       )}
     </Screen>
   );
 }
 
-function DeliveredList({ filter, now }: { filter: MailboxFilter; now: Date }) {
+interface DeliveredListProps {
+  filter: MailboxFilter;
+  now: Date;
+  onShowScheduled(): void;
+}
+
+function DeliveredList({ filter, now, onShowScheduled }: DeliveredListProps) {
   return (
     <PaginatedList
       query={useMailbox(filter)}
       header={filter === 'all' ? <DayPrompt /> : undefined}
       renderItem={(letter) => <LetterRow letter={letter} now={now} />}
-      emptyState={<EmptyMailbox filter={filter} />}
+      emptyState={<EmptyMailbox filter={filter} onShowScheduled={onShowScheduled} />}
     />
   );
 }

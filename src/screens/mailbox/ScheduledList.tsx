@@ -18,11 +18,14 @@ import { formatDate } from '@/i18n/format';
 import { useNow } from '@/services/clock';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
+import { useFutureMeAction } from './useFutureMeAction';
+
 const COUNTDOWN_INTERVAL_MS = 10_000;
 
 export function ScheduledList() {
   const { t } = useTranslation();
   const now = useNow(COUNTDOWN_INTERVAL_MS);
+  const futureMeAction = useFutureMeAction();
   return (
     <PaginatedList
       query={useScheduledLetters()}
@@ -32,7 +35,7 @@ export function ScheduledList() {
           picture={<StampImage stamp="train" width={120} />}
           title={t('mailbox.emptyTitles.scheduled')}
           message={t('mailbox.emptyScheduledMessage')}
-          action={{ label: t('mailbox.writeToFutureMe'), onPress: () => router.push('/compose?recipientKind=self') }}
+          action={futureMeAction}
         />
       }
     />

@@ -36,6 +36,7 @@ export function AddMembersSheet({ room, onClose }: { room: RoomDetail; onClose()
         selectedIds={friendIds}
         excludedIds={room.members.map(({ user }) => user.id)}
         onChange={setFriendIds}
+        onNavigate={onClose}
       />
     </BottomSheet>
   );

@@ -1,11 +1,12 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
+import { ListRow } from '@/components/ListRow';
 import { usePageItems } from '@/components/PaginatedList';
-import { Text } from '@/components/Text';
 import { useFriends } from '@/features/friends/queries';
 import { UserAvatar } from '@/features/profile/UserAvatar';
 
@@ -13,9 +14,11 @@ interface FriendChecklistProps {
   selectedIds: string[];
   excludedIds?: string[];
   onChange(selectedIds: string[]): void;
+  /** Runs before the Add a friend screen opens, so that a sheet can close. */
+  onNavigate?(): void;
 }
 
-export function FriendChecklist({ selectedIds, excludedIds = [], onChange }: FriendChecklistProps) {
+export function FriendChecklist({ selectedIds, excludedIds = [], onChange, onNavigate }: FriendChecklistProps) {
   const { t } = useTranslation();
   const friendsQuery = useFriends();
   const friends = usePageItems(friendsQuery.data).filter(({ id }) => !excludedIds.includes(id));
@@ -24,9 +27,21 @@ export function FriendChecklist({ selectedIds, excludedIds = [], onChange }: Fri
   const toggleFriend = (friendId: string) =>
     onChange(selectedIds.includes(friendId) ? selectedIds.filter((id) => id !== friendId) : [...selectedIds, friendId]);
 
+  const openAddFriend = () => {
+    onNavigate?.();
+    router.push('/friends/add');
+  };
+
   return (
     <View>
-      {friends.length === 0 && <Text color="onSurfaceVariant">{t('rooms.noFriendsToAdd')}</Text>}
+      {friends.length === 0 && (
+        <ListRow
+          icon="person-add-outline"
+          title={t('friends.add')}
+          subtitle={t('rooms.noFriendsToAdd')}
+          onPress={openAddFriend}
+        />
+      )}
       {friends.map((friend) => (
         <ChoiceRow
           key={friend.id}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListRow } from '@/components/ListRow';
 import { PaginatedList, usePageItems } from '@/components/PaginatedList';
 import { Text } from '@/components/Text';
 import { useStepRanking, useStepSharing } from '@/features/steps/queries';
@@ -15,6 +16,8 @@ import { RankingRow } from './RankingRow';
 import { StepAccessNotice } from './StepAccessNotice';
 import { StepSettingsSheet } from './StepSettingsSheet';
 import { StepSummary } from './StepSummary';
+
+const openFriends = () => router.push('/friends');
 
 export function StepDashboard({ reading, onReread }: { reading: StepReading; onReread(): Promise<unknown> }) {
   const { t } = useTranslation();
@@ -56,13 +59,25 @@ export function StepDashboard({ reading, onReread }: { reading: StepReading; onR
       <PaginatedList
         query={{ ...ranking, refetch: () => Promise.all([onReread(), ranking.refetch()]) }}
         header={header}
-        renderItem={(entry) => <RankingRow entry={entry} rank={getRank(entry.stepCount)} />}
+        renderItem={(entry) => (
+          <>
+            <RankingRow entry={entry} rank={getRank(entry.stepCount)} />
+            {entries.length === 1 && (
+              <ListRow
+                icon="person-add-outline"
+                title={t('steps.addFriends')}
+                subtitle={t('steps.rankingEmptyMessage')}
+                onPress={openFriends}
+              />
+            )}
+          </>
+        )}
         emptyState={
           <EmptyState
             picture="podium-outline"
             title={t('steps.rankingEmpty')}
             message={t('steps.rankingEmptyMessage')}
-            secondaryAction={{ label: t('steps.addFriends'), onPress: () => router.push('/friends') }}
+            secondaryAction={{ label: t('steps.addFriends'), onPress: openFriends }}
           />
         }
       />
