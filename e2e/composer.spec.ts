@@ -1,30 +1,13 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import type { Page } from '@playwright/test';
 
-import { PREVIEW_URL } from './support/addresses';
 import { chooseRecipient, getEditor, sendFromComposer, typeLetter } from './support/composer';
 import { expect, getButton, getText, test } from './support/fixtures';
-import { chooseFromLibrary, drawLoops, expectImageLoaded, generateMedia } from './support/media';
+import { addFromLibrary, drawLoops, expectImageLoaded, generateMedia } from './support/media';
+import { restartOffline } from './support/offline';
 import { callApi, createDraft, createFriends, createTextElement } from './support/server';
 
-const PREVIEW_DIRECTORY = path.join(__dirname, '../dev/dist');
-
-/** An installed app starts without a network. This gives the preview's own files the same property. */
-async function servePreviewFromDisk(page: Page) {
-  // A page that did not come from the loopback address needs the user's permission to call the test server there.
-  await page.context().grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
-  await page.context().route(`${PREVIEW_URL}/**`, (route) => {
-    const filePath = path.join(PREVIEW_DIRECTORY, decodeURIComponent(new URL(route.request().url()).pathname));
-    const isFile = path.extname(filePath) !== '' && existsSync(filePath);
-    return route.fulfill({ path: isFile ? filePath : path.join(PREVIEW_DIRECTORY, 'index.html') });
-  });
-}
-
-async function addFromLibrary(page: Page, tool: 'Photo' | 'Video', filePath: string) {
-  await getButton(page, tool).click();
-  await chooseFromLibrary(page, filePath);
+async function attachMedia(page: Page, tool: 'Photo' | 'Video', filePath: string) {
+  await addFromLibrary(page, tool, filePath);
   await expect(getButton(page, `Remove ${tool}`)).toBeVisible();
 }
 
@@ -39,13 +22,13 @@ test('a letter with every kind of element reaches a friend, and everything plays
   const page = await openApp(lena, '/compose');
   await chooseRecipient(page, 'Mei');
   await typeLetter(page, 'Dear Mei, 1 < 2 & <b>plums</b>');
-  await addFromLibrary(page, 'Photo', generateMedia('photo', { width: 4000, height: 3000 }));
+  await attachMedia(page, 'Photo', generateMedia('photo', { width: 4000, height: 3000 }));
   await getButton(page, 'Voice').click();
   await getButton(page, 'Start recording').click();
   await expect(getText(page, /0:0[3-9]/)).toBeVisible();
   await getButton(page, 'Stop recording').click();
   await getButton(page, 'Add to letter').click();
-  await addFromLibrary(page, 'Video', generateMedia('video'));
+  await attachMedia(page, 'Video', generateMedia('video'));
   await getButton(page, 'Sticker').click();
   await getButton(page, 'Teacup').click();
   await getButton(page, 'Handwrite').click();
@@ -73,15 +56,14 @@ test('a letter with every kind of element reaches a friend, and everything plays
 test('a letter written offline with a photo survives a reload and is sent after reconnecting', async ({ openApp }) => {
   const [lena, mei] = await createFriends();
   const page = await openApp(lena, '/drafts');
-  await servePreviewFromDisk(page);
   await getButton(page, 'Write a letter').click();
   await chooseRecipient(page, 'Mei');
   await page.context().setOffline(true);
   await typeLetter(page, 'From the tunnel');
-  await addFromLibrary(page, 'Photo', generateMedia('photo'));
+  await attachMedia(page, 'Photo', generateMedia('photo'));
   await getButton(page, 'Close').click();
 
-  await page.reload();
+  await restartOffline(page, '/drafts');
 
   await getButton(page, /^Mei.*Only on this phone/).click();
   await expect(getButton(page, 'Send')).toBeDisabled();

@@ -1,5 +1,5 @@
 import { expect, getButton, getText, test } from './support/fixtures';
-import { createImportantDay } from './support/people';
+import { createImportantDay } from './support/importantDays';
 import { createUser } from './support/server';
 
 test('a day changes to a lunar date and is then deleted', async ({ openApp }) => {

@@ -1,8 +1,9 @@
 import { chooseRecipient, sendFromComposer, typeLetter } from './support/composer';
 import { expect, getButton, getText, test } from './support/fixtures';
+import { createActivationCode, createIntimateAccount, handOverAccount } from './support/intimateAccounts';
 import { chooseFromLibrary, expectImageLoaded, generateMedia } from './support/media';
-import { createActivationCode, createIntimateAccount, getServerDate, handOverAccount } from './support/people';
 import { advanceClock, createUser } from './support/server';
+import { getServerDate } from './support/serverTime';
 
 test('a heart shows on the other phone', async ({ openApp }) => {
   const [lena, sam] = [await createUser('Lena'), await createUser('Sam')];

@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getButton, getText, test } from '../support/fixtures';
-import { createActivationCode, createCodeInApp, createIntimateAccount, submitActivationCode } from '../support/people';
+import {
+  createActivationCode,
+  createCodeInApp,
+  createIntimateAccount,
+  submitActivationCode,
+} from '../support/intimateAccounts';
 import { createUser } from '../support/server';
 
 async function addNote(page: Page, text: string) {

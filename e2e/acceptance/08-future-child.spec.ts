@@ -1,6 +1,6 @@
 import { expect, getButton, getText, test } from '../support/fixtures';
-import { getServerDate } from '../support/people';
 import { callApi, createUser } from '../support/server';
+import { getServerDate } from '../support/serverTime';
 
 test('a due date 12 months ahead is rejected, and a nearer one starts the countdown', async ({ openApp }) => {
   const lena = await createUser('Lena');

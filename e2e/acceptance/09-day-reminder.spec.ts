@@ -1,7 +1,7 @@
 import { sendFromComposer } from '../support/composer';
 import { expect, getButton, getText, test } from '../support/fixtures';
-import { getServerDate, getServerTime } from '../support/people';
 import { advanceClock, callApi, createFriends } from '../support/server';
+import { getServerDate, getServerTime } from '../support/serverTime';
 
 async function advanceClockTo(timestamp: string) {
   await advanceClock({ seconds: (Date.parse(timestamp) - (await getServerTime()).getTime()) / 1000 });

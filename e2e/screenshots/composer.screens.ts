@@ -1,10 +1,10 @@
+import { addDays } from 'date-fns';
+
 import { chooseRecipient, enterSendTime, getEditor, sendFromComposer, typeLetter } from '../support/composer';
 import { expect, getButton, getText } from '../support/fixtures';
 import { chooseFromLibrary, drawLoops, generateMedia } from '../support/media';
 import { captureScreen, CHINESE, DARK, SMALL_PHONE, test } from '../support/screenshots';
 import { advanceClock, callApi, createUser, getSampleLogin, sendLetter } from '../support/server';
-
-const DAY_MS = 86_400_000;
 
 test('Composer', async ({ openApp }) => {
   const page = await openApp(await getSampleLogin('Lena'), '/compose');
@@ -68,7 +68,7 @@ test('Composer', async ({ openApp }) => {
 
 test('Drafts', async ({ openApp }) => {
   const [lena, sam] = [await getSampleLogin('Lena'), await getSampleLogin('Sam')];
-  await sendLetter(lena, sam, 'Sam,\nGood luck on Thursday.', { sendAt: new Date(Date.now() + DAY_MS), stamp: 'kite' });
+  await sendLetter(lena, sam, 'Sam,\nGood luck on Thursday.', { sendAt: addDays(new Date(), 1), stamp: 'kite' });
   await callApi(sam, 'DELETE', `/friends/${lena.userId}`);
   await advanceClock({ days: 1, minutes: 1 });
 

@@ -1,7 +1,8 @@
 import { getButton } from '../support/fixtures';
-import { createImportantDay, getServerDate } from '../support/people';
+import { createImportantDay } from '../support/importantDays';
 import { captureScreen, CHINESE, DARK, SMALL_PHONE, test } from '../support/screenshots';
 import { createUser, getSampleLogin } from '../support/server';
+import { getServerDate } from '../support/serverTime';
 
 test('Days', async ({ openApp }) => {
   const lena = await getSampleLogin('Lena');

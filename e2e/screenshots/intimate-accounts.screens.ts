@@ -1,7 +1,8 @@
 import { getButton } from '../support/fixtures';
-import { createIntimateAccount, getServerDate, handOverAccount, submitActivationCode } from '../support/people';
+import { createIntimateAccount, handOverAccount, submitActivationCode } from '../support/intimateAccounts';
 import { captureScreen, CHINESE, DARK, SMALL_PHONE, test } from '../support/screenshots';
 import { advanceClock, callApi, createUser, getSampleLogin } from '../support/server';
+import { getServerDate } from '../support/serverTime';
 
 test('Intimate accounts', async ({ openApp }) => {
   const lena = await getSampleLogin('Lena');

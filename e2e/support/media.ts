@@ -31,7 +31,7 @@ export function generateMedia(kind: keyof typeof EXTENSIONS, { byteSize, ...opti
 }
 
 /** Uploads a file through the API and returns its MediaInfo. */
-export async function uploadMedia(login: Login, filePath: string) {
+async function uploadMedia(login: Login, filePath: string) {
   const body = new FormData();
   body.append('file', await openAsBlob(filePath), 'upload');
   const headers = { Authorization: `Bearer ${login.token}` };

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import fc from 'fast-check';
 
 import { toCalendarDate } from '@/lib/calendarDate';
-import { createDay, TIME_ZONES } from '@test/days';
+import { createDay, TIME_ZONES } from '@test/dayFactories';
 
 import { findExactLunarDate, getOccurrenceDate, isWithinLeadTime, listOccurrences } from './occurrences';
 

@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { toCalendarDate } from '@/lib/calendarDate';
-import { createDay, TIME_ZONES } from '@test/days';
+import { createDay, TIME_ZONES } from '@test/dayFactories';
 
 import { createComposerLink } from './composerLink';
 import { listReminders, MAX_REMINDERS } from './reminders';

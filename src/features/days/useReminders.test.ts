@@ -1,6 +1,6 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
 
-import { createDay } from '@test/days';
+import { createDay } from '@test/dayFactories';
 import { createPage } from '@test/factories';
 import { installFakeApi } from '@test/fakeApi';
 import { createTestContext } from '@test/renderWithProviders';

@@ -1,6 +1,6 @@
 import { installFakeApi } from '@test/fakeApi';
+import { createFakeStepStore } from '@test/fakeStepStore';
 import { TEST_NOW, TEST_SESSION } from '@test/renderWithProviders';
-import { createStepStore } from '@test/stepStore';
 
 import { requestStepAccess } from './stepReading';
 import { defineStepSyncTask, STEP_SYNC_TASK } from './stepSyncTask';
@@ -16,9 +16,9 @@ async function runTask(stepStore, session = TEST_SESSION) {
 }
 
 it('uploads the last seven local days with no screen mounted', async () => {
-  await requestStepAccess(createStepStore(), TEST_SESSION.userId);
+  await requestStepAccess(createFakeStepStore(), TEST_SESSION.userId);
 
-  const [{ body }] = await runTask(createStepStore());
+  const [{ body }] = await runTask(createFakeStepStore());
 
   expect(body.days).toHaveLength(7);
   expect(body.days[0].date).toBe('2027-01-04');
@@ -26,21 +26,21 @@ it('uploads the last seven local days with no screen mounted', async () => {
 });
 
 it('deletes the uploaded days after access is revoked', async () => {
-  await requestStepAccess(createStepStore(), TEST_SESSION.userId);
+  await requestStepAccess(createFakeStepStore(), TEST_SESSION.userId);
 
-  const requests = await runTask(createStepStore({ readDailySteps: async () => null }));
+  const requests = await runTask(createFakeStepStore({ readDailySteps: async () => null }));
 
   expect(requests.map(({ route }) => route)).toEqual(['DELETE /steps']);
 });
 
 it('uploads nothing on the consent of another account', async () => {
-  await requestStepAccess(createStepStore(), 'previous-user');
+  await requestStepAccess(createFakeStepStore(), 'previous-user');
 
-  expect(await runTask(createStepStore())).toEqual([]);
+  expect(await runTask(createFakeStepStore())).toEqual([]);
 });
 
 it('unregisters itself after sign-out', async () => {
-  await runTask(createStepStore(), null);
+  await runTask(createFakeStepStore(), null);
 
   expect(backgroundTasks.unregisterTask).toHaveBeenCalledWith(STEP_SYNC_TASK);
 });

@@ -2,13 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPage } from '@test/factories';
 import { installFakeApi } from '@test/fakeApi';
+import { createFakeStepStore } from '@test/fakeStepStore';
 import { renderWithProviders } from '@test/renderWithProviders';
-import { createStepStore } from '@test/stepStore';
 
 import { StepsScreen } from './StepsScreen';
 
 function renderSteps(storeOverrides) {
-  const stepStore = createStepStore(storeOverrides);
+  const stepStore = createFakeStepStore(storeOverrides);
   installFakeApi({ 'GET /steps/ranking': createPage([]) });
   renderWithProviders(<StepsScreen />, { stepStore });
   return stepStore;

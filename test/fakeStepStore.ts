@@ -1,4 +1,4 @@
-export function createStepStore(overrides = {}) {
+export function createFakeStepStore(overrides = {}) {
   return {
     name: 'healthConnect',
     getAvailability: async () => 'available',

@@ -1,20 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { getButton } from './fixtures';
 import { callApi, type Login } from './server';
-
-const DAY_MS = 86_400_000;
-
-export async function getServerTime(): Promise<Date> {
-  return new Date((await callApi(null, 'GET', '/dev/clock')).now);
-}
-
-/** Returns the UTC calendar date `dayCount` days after the server's today. */
-export async function getServerDate(dayCount: number): Promise<string> {
-  return new Date((await getServerTime()).getTime() + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
 
 /** Creates an intimate account and returns its path, which is the same in the API and in the app. */
 export async function createIntimateAccount(owner: Login, kind: string, name: string, dueDate: string | null = null) {
@@ -29,11 +16,6 @@ export async function createActivationCode(owner: Login, accountPath: string): P
 export async function handOverAccount(owner: Login, holder: Login, accountPath: string) {
   const code = await createActivationCode(owner, accountPath);
   await callApi(holder, 'POST', '/intimate-accounts/activations', { code });
-}
-
-export async function createImportantDay(login: Login, overrides = {}) {
-  const day = { title: 'Birthday', date: await getServerDate(1), isLunar: false, repeat: 'yearly', leadDays: 1 };
-  await callApi(login, 'PUT', `/important-days/${randomUUID()}`, { ...day, recipient: null, ...overrides });
 }
 
 /** Creates a code on the open account screen, closes its sheet, and returns the code as shown. */
