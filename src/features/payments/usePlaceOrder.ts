@@ -7,9 +7,8 @@ import { createOrder } from '@/api/generated/sdk.gen';
 import type { OrderInput } from '@/api/generated/types.gen';
 import { syncDraft } from '@/features/drafts/pushDrafts';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useIsOnline } from '@/hooks/useIsOnline';
-
-import { useIdempotencyKey } from './useIdempotencyKey';
 
 export type OrderItem = OrderInput['item'];
 

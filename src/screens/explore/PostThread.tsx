@@ -14,6 +14,7 @@ import { PostCounts } from '@/features/gallery/PostCounts';
 import { useComments, useCreateComment } from '@/features/gallery/queries';
 import { openAuthor } from '@/features/gallery/routes';
 import { UnderReviewNotice } from '@/features/moderation/UnderReviewNotice';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useNow } from '@/services/clock';
 import { createThemedStyles, spacing } from '@/theme';
@@ -37,6 +38,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
   const comments = usePageItems(query.data);
   const paginationProps = usePaginationProps(query);
   const createComment = useCreateComment();
+  const { getId, resetId } = useIdempotencyKey();
   const { openMenu, menuSheets } = useCommentMenu();
   const refreshControl = useRefreshControl(() => Promise.all([refetchPost(), query.refetch()]));
   const [isDirty, setIsDirty] = useState(false);
@@ -86,7 +88,9 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
         sendLabel={t('gallery.sendComment')}
         inputRef={inputRef}
         onDirtyChange={setIsDirty}
-        onSend={(text) => createComment.mutateAsync({ path: { post_id: post.id }, body: { text } })}
+        onSend={(text) =>
+          createComment.mutateAsync({ path: { post_id: post.id }, body: { id: getId(text), text } }).then(resetId)
+        }
       />
       {menuSheets}
     </>

@@ -17,12 +17,12 @@ import { createTextSchema } from '@/components/form/textSchema';
 import { useFormExit } from '@/components/form/useFormExit';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { useIdempotencyKey } from '@/features/payments/useIdempotencyKey';
 import { formatAmountInput } from '@/features/wallet/amount';
 import { AmountField } from '@/features/wallet/AmountField';
 import { createAmountSchema } from '@/features/wallet/amountSchema';
 import { useCreateWithdrawal } from '@/features/wallet/queries';
 import { useFormatMoney } from '@/features/wallet/useFormatMoney';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
 

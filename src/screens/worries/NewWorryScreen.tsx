@@ -19,6 +19,7 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { TopBar } from '@/components/layout/TopBar';
 import { CrisisHelpLink } from '@/features/moderation/CrisisHelpLink';
 import { useCreateWorry } from '@/features/worries/queries';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing, textStyles } from '@/theme';
 
@@ -29,6 +30,7 @@ export function NewWorryScreen() {
   const showToast = useToast();
   const isOnline = useIsOnline();
   const { mutate: createWorry, data: createdWorry, isPending, isSuccess } = useCreateWorry();
+  const { getId } = useIdempotencyKey();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(worrySchema),
     defaultValues: { text: '' },
@@ -40,9 +42,9 @@ export function NewWorryScreen() {
     nextPath: createdWorry && `/blue-bird/${createdWorry.id}`,
   });
 
-  const submitForm = handleSubmit((body) =>
+  const submitForm = handleSubmit(({ text }) =>
     createWorry(
-      { body },
+      { body: { id: getId(text), text } },
       {
         onSuccess: () => showToast(t('worries.posted')),
         onError: (error) => setError('text', { message: describeError(error) }),

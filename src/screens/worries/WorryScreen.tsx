@@ -14,6 +14,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Text } from '@/components/Text';
 import { useCreateAnswer, useWorry } from '@/features/worries/queries';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { goBack } from '@/lib/navigation';
 
 import { useWorryMenu } from './useWorryMenu';
@@ -53,12 +54,14 @@ function AnswerBar({ worry }: { worry: WorryView }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const createAnswer = useCreateAnswer();
+  const { getId, resetId } = useIdempotencyKey();
   const [isDirty, setIsDirty] = useState(false);
 
   useConfirmDiscard(isDirty);
 
   const sendAnswer = async (text: string) => {
-    await createAnswer.mutateAsync({ path: { worry_id: worry.id }, body: { text } });
+    await createAnswer.mutateAsync({ path: { worry_id: worry.id }, body: { id: getId(text), text } });
+    resetId();
     showToast(t('worries.answerSent'));
   };
 
