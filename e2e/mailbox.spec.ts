@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addDays } from 'date-fns';
 
 import { typeLetter } from './support/composer';
 import { expect, getButton, getText, test } from './support/fixtures';
@@ -7,7 +8,7 @@ import { restartOffline, waitForStoredText } from './support/offline';
 import { callApi, createFriends, createTextElement, createUser, type Login, sendLetter } from './support/server';
 
 const LETTER_TEXT = 'The plum tree flowered.';
-const DAY_MS = 24 * 60 * 60 * 1000;
+
 
 const getRow = (page: Page, name: RegExp) => page.getByRole('button', { name });
 const getLetterState = async (login: Login, id: string) => (await callApi(login, 'GET', `/letters/${id}`)).state;
@@ -74,7 +75,7 @@ test('deleting a letter removes it from the Mailbox', async ({ openApp }) => {
 
 test('cancelling a scheduled letter opens it in the Composer', async ({ openApp }) => {
   const [lena, mei] = await createFriends();
-  await sendLetter(lena, mei, LETTER_TEXT, { sendAt: new Date(Date.now() + DAY_MS).toISOString() });
+  await sendLetter(lena, mei, LETTER_TEXT, { sendAt: addDays(new Date(), 1).toISOString() });
   const page = await openApp(lena);
   await page.getByRole('tab', { name: 'Scheduled' }).click();
 
@@ -108,7 +109,7 @@ test('Write to Future me schedules the letter', async ({ openApp }) => {
 
 test('a Mailbox with only a scheduled letter leads to it', async ({ openApp }) => {
   const [lena, mei] = await createFriends();
-  await sendLetter(lena, mei, LETTER_TEXT, { sendAt: new Date(Date.now() + DAY_MS).toISOString() });
+  await sendLetter(lena, mei, LETTER_TEXT, { sendAt: addDays(new Date(), 1).toISOString() });
   const page = await openApp(lena);
 
   await getButton(page, 'See what’s scheduled').click();

@@ -1,21 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import { useAudioPlayer } from 'expo-audio';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import { useIsMediaPlaying } from '@/features/media/playback';
+import { useIsAppFocused } from '@/hooks/useIsAppFocused';
 import { activateAmbientSession } from '@/services/audioSession';
 
 import MELODY from './musicBox.m4a';
 
-const subscribeToAppFocus = (listener: () => void) => focusManager.subscribe(listener);
+
 
 /** Loops the music-box melody. It pauses for voice and video, under another screen, and in the background. */
 export function MelodyPlayer({ isMuted }: { isMuted: boolean }) {
   // Without keepAudioSessionActive, pausing would end the iOS audio session under the voice note that has just started.
   const player = useAudioPlayer(MELODY, { keepAudioSessionActive: true });
   const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
+  const isAppFocused = useIsAppFocused();
   const isMediaPlaying = useIsMediaPlaying();
   const shouldPlay = !isMuted && isScreenFocused && isAppFocused && !isMediaPlaying;
 

@@ -1,15 +1,16 @@
-import { focusManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { connectLiveEvents, READY_TOPIC } from '@/api/liveEvents';
 import { invalidateAllTags, invalidateTags } from '@/api/queryClient';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useIsAppFocused } from '@/hooks/useIsAppFocused';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { selectSession } from './sessionSlice';
 import { expireSession } from './sessionThunks';
 
-const subscribeToFocus = (listener: () => void) => focusManager.subscribe(listener);
+
 
 /** Refetches queries as the server reports changes, while the app is online and in the foreground. */
 export function useLiveUpdates(): void {
@@ -17,7 +18,7 @@ export function useLiveUpdates(): void {
   const queryClient = useQueryClient();
   const token = useAppSelector(selectSession)?.token;
   const isOnline = useIsOnline();
-  const isFocused = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  const isFocused = useIsAppFocused();
 
   useEffect(() => {
     if (!token || !isOnline || !isFocused) return;

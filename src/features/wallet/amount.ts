@@ -3,7 +3,7 @@ const AMOUNT_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 const CURRENCY_SYMBOL_PATTERN = /^[¥$€£]|[¥$€£元]$/g;
 const SYMBOL_REGION_PATTERN = /[A-Z]{1,2}(?=[¥$£])/;
 
-export type AmountError = 'empty' | 'notANumber' | 'separator' | 'tooPrecise' | 'tooSmall' | 'tooLarge';
+type AmountError = 'empty' | 'notANumber' | 'separator' | 'tooPrecise' | 'tooSmall' | 'tooLarge';
 
 export type ParsedAmount = { cents: number; error?: undefined } | { cents?: undefined; error: AmountError };
 

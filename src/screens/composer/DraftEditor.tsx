@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type KeyboardAwareScrollViewRef, KeyboardController } from 'react-native-keyboard-controller';
 
-import type { DraftContent, Recipient } from '@/api/generated/types.gen';
+import type { DraftContent,Recipient } from '@/api/generated/types.gen';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { KeyboardScrollView } from '@/components/layout/KeyboardScrollView';
 import { getScheduleError } from '@/features/composer/schedule';
 import { selectDraft } from '@/features/drafts/draftsSlice';
 import { useDraftField } from '@/features/drafts/hooks';
 import { isBlank } from '@/features/drafts/localDraft';
+import { useRequirePrintOrder } from '@/features/goods/useRequirePrintOrder';
 import { PaperSurface } from '@/features/stationery/PaperSurface';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDeviceAdapters } from '@/services/DeviceAdaptersContext';
@@ -24,7 +25,6 @@ import { PaperHeader } from './PaperHeader';
 import { RecipientSheet } from './RecipientSheet';
 import { ScheduleSheet } from './ScheduleSheet';
 import { StationerySheet } from './StationerySheet';
-import { useBeforeSend } from './useBeforeSend';
 import { useScheduleOptions } from './useScheduleOptions';
 import { useTextEditors } from './useTextEditors';
 
@@ -41,7 +41,7 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
   const paper = useDraftField(draftId, 'paper') ?? 'cream';
   const textEditors = useTextEditors();
   const { maxYears } = useScheduleOptions(draftId);
-  const runBeforeSend = useBeforeSend(draftId);
+  const requirePrintOrder = useRequirePrintOrder(draftId);
   const [openSheet, setOpenSheet] = useState<'recipient' | 'schedule' | 'stationery' | 'openLetter' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -53,12 +53,12 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
     setOpenSheet(kind === 'self' && !hasSendTime ? 'schedule' : null);
   };
 
-  const sendContent = async (content: DraftContent) => {
+  const sendContent = (content: DraftContent) => {
     void KeyboardController.dismiss();
-    if (await runBeforeSend()) onSend(content);
+    if (requirePrintOrder()) onSend(content);
   };
 
-  const validateAndSend = async () => {
+  const validateAndSend = () => {
     const draft = selectDraft(store.getState(), draftId);
     if (!draft) return;
     const { recipient, sendAt } = draft.content;
@@ -71,13 +71,13 @@ export function DraftEditor({ draftId, onSend }: DraftEditorProps) {
     } else if (recipient.kind === 'open') {
       setOpenSheet('openLetter');
     } else {
-      await sendContent(draft.content);
+      sendContent(draft.content);
     }
   };
 
   return (
     <>
-      <ComposerTopBar draftId={draftId} onSend={() => void validateAndSend()} />
+      <ComposerTopBar draftId={draftId} onSend={validateAndSend} />
       <DraftNotices draftId={draftId} />
       <KeyboardScrollView
         ref={scrollRef}

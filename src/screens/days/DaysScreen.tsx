@@ -15,6 +15,7 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { describeDate } from '@/features/days/labels';
 import type { Occurrence } from '@/features/days/occurrences';
 import { useImportantDays, useOccurrences } from '@/features/days/queries';
+import { NotificationsOffBanner } from '@/features/notifications/NotificationsOffBanner';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useNow } from '@/services/clock';
 import { spacing } from '@/theme';
@@ -23,7 +24,6 @@ import { CalendarPicture } from './CalendarPicture';
 import { DayMenu } from './DayMenu';
 import { DayRow } from './DayRow';
 import { NextDayCard } from './NextDayCard';
-import { RemindersOffBanner } from './RemindersOffBanner';
 
 const openNewDay = () => router.push('/days/new');
 
@@ -89,7 +89,7 @@ export function DaysScreen() {
         ListHeaderComponent={
           <>
             {title}
-            <RemindersOffBanner />
+            <NotificationsOffBanner message={t('days.remindersOff')} style={styles.banner} />
           </>
         }
       />
@@ -98,4 +98,4 @@ export function DaysScreen() {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter } });
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.lg }, content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter } });

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { useNotificationPermission, useRequestNotificationPermission } from '@/features/notifications/queries';
-import { spacing } from '@/theme';
 
-export function RemindersOffBanner() {
+import { useNotificationPermission, useRequestNotificationPermission } from './queries';
+
+/** Offers the way to turn notifications on. It renders nothing while they are permitted. */
+export function NotificationsOffBanner({ message, style }: { message: string; style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const permission = useNotificationPermission();
   const requestPermission = useRequestNotificationPermission();
@@ -16,8 +17,8 @@ export function RemindersOffBanner() {
       ? { label: t('common.openSettings'), onPress: () => void Linking.openSettings() }
       : { label: t('notifications.turnOnShort'), onPress: () => requestPermission.mutate() };
   return (
-    <Banner icon="notifications-off-outline" message={t('days.remindersOff')} action={action} style={styles.banner} />
+    <Banner icon="notifications-off-outline" message={message} action={action} style={style} />
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginBottom: spacing.lg } });
+
