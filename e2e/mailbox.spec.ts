@@ -9,7 +9,6 @@ import { callApi, createFriends, createTextElement, createUser, type Login, send
 
 const LETTER_TEXT = 'The plum tree flowered.';
 
-
 const getRow = (page: Page, name: RegExp) => page.getByRole('button', { name });
 const getLetterState = async (login: Login, id: string) => (await callApi(login, 'GET', `/letters/${id}`)).state;
 

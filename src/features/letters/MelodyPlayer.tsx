@@ -8,8 +8,6 @@ import { activateAmbientSession } from '@/services/audioSession';
 
 import MELODY from './musicBox.m4a';
 
-
-
 /** Loops the music-box melody. It pauses for voice and video, under another screen, and in the background. */
 export function MelodyPlayer({ isMuted }: { isMuted: boolean }) {
   // Without keepAudioSessionActive, pausing would end the iOS audio session under the voice note that has just started.

@@ -16,9 +16,5 @@ export function NotificationsOffBanner({ message, style }: { message: string; st
     permission === 'denied'
       ? { label: t('common.openSettings'), onPress: () => void Linking.openSettings() }
       : { label: t('notifications.turnOnShort'), onPress: () => requestPermission.mutate() };
-  return (
-    <Banner icon="notifications-off-outline" message={message} action={action} style={style} />
-  );
+  return <Banner icon="notifications-off-outline" message={message} action={action} style={style} />;
 }
-
-

@@ -10,8 +10,6 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { selectSession } from './sessionSlice';
 import { expireSession } from './sessionThunks';
 
-
-
 /** Refetches queries as the server reports changes, while the app is online and in the foreground. */
 export function useLiveUpdates(): void {
   const dispatch = useAppDispatch();

@@ -107,5 +107,3 @@ export const composer = {
     scheduled: 'We’ll keep it safe until {{time}}.',
   },
 } as const;
-
-export const composerErrors = {} as const;

@@ -12,5 +12,3 @@ export const controls = {
   crashMessage: 'Your drafts are safe on this phone.',
   reopen: 'Reopen Waxwing',
 } as const;
-
-export const controlsErrors = {} as const;

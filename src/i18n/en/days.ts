@@ -54,5 +54,3 @@ export const days = {
   reminderBodyTo: 'A good moment to write to {{name}}.',
   greeting: 'Dear {{name}},',
 } as const;
-
-export const daysErrors = {} as const;

@@ -14,5 +14,3 @@ export const handwriting = {
   saveFailed: 'Your handwriting couldn’t be saved. Check that your phone has free space, then try again.',
   skipReplay: 'Show all the handwriting',
 } as const;
-
-export const handwritingErrors = {} as const;

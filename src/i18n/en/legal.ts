@@ -60,5 +60,3 @@ export const legal = {
     },
   },
 } as const;
-
-export const legalErrors = {} as const;

@@ -72,5 +72,3 @@ export const letter = {
     next: 'Next photo',
   },
 } as const;
-
-export const letterErrors = {} as const;

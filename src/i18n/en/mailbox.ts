@@ -44,5 +44,3 @@ export const mailbox = {
     emptyMessage: 'Try fewer words. A sealed letter is found only by its sender’s name until you open it.',
   },
 } as const;
-
-export const mailboxErrors = {} as const;

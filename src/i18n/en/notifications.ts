@@ -20,5 +20,3 @@ export const notifications = {
     rooms: { title: 'Message rooms', hint: 'New messages from walking friends' },
   },
 } as const;
-
-export const notificationsErrors = {} as const;

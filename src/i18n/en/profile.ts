@@ -14,5 +14,3 @@ export const profile = {
   friendCount_one: 'friend',
   friendCount_other: 'friends',
 } as const;
-
-export const profileErrors = {} as const;

@@ -22,5 +22,3 @@ export const settings = {
   contactSaved: 'Saved. You can sign in with it now.',
   yourData: 'Your data',
 } as const;
-
-export const settingsErrors = {} as const;

@@ -33,5 +33,3 @@ export const stationery = {
     house: 'House',
   },
 } as const;
-
-export const stationeryErrors = {} as const;

@@ -105,5 +105,3 @@ export const composer = {
     scheduled: '我们会妥善保管到 {{time}}。',
   },
 };
-
-export const composerErrors = {};

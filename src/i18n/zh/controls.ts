@@ -12,5 +12,3 @@ export const controls = {
   crashMessage: '你的草稿都还好好地保存在这部手机上。',
   reopen: '重新打开',
 };
-
-export const controlsErrors = {};

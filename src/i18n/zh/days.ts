@@ -50,5 +50,3 @@ export const days = {
   reminderBodyTo: '正是给 {{name}} 写封信的好时候。',
   greeting: '亲爱的{{name}}：',
 };
-
-export const daysErrors = {};

@@ -14,5 +14,3 @@ export const handwriting = {
   saveFailed: '手写没能保存，请确认手机还有存储空间后重试。',
   skipReplay: '显示全部手写',
 };
-
-export const handwritingErrors = {};

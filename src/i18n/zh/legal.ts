@@ -60,5 +60,3 @@ export const legal = {
     },
   },
 };
-
-export const legalErrors = {};

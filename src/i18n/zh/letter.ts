@@ -60,5 +60,3 @@ export const letter = {
   playMusic: '播放音乐',
   photos: { photo: '照片', position: '{{position}} / {{total}}', previous: '上一张', next: '下一张' },
 };
-
-export const letterErrors = {};

@@ -39,5 +39,3 @@ export const mailbox = {
     emptyMessage: '试试更少的关键词。未拆封的信只能按寄信人的名字找到。',
   },
 };
-
-export const mailboxErrors = {};

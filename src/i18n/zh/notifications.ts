@@ -19,5 +19,3 @@ export const notifications = {
     rooms: { title: '留言室', hint: '一起走路的朋友发来的新消息' },
   },
 };
-
-export const notificationsErrors = {};

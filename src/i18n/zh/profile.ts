@@ -13,5 +13,3 @@ export const profile = {
   receivedCount: '收到',
   friendCount_other: '好友',
 };
-
-export const profileErrors = {};

@@ -22,5 +22,3 @@ export const settings = {
   contactSaved: '已保存，现在可以用它登录了。',
   yourData: '你的数据',
 };
-
-export const settingsErrors = {};

@@ -33,5 +33,3 @@ export const stationery = {
     house: '小屋',
   },
 };
-
-export const stationeryErrors = {};

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type KeyboardAwareScrollViewRef, KeyboardController } from 'react-native-keyboard-controller';
 
-import type { DraftContent,Recipient } from '@/api/generated/types.gen';
+import type { DraftContent, Recipient } from '@/api/generated/types.gen';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { KeyboardScrollView } from '@/components/layout/KeyboardScrollView';
 import { getScheduleError } from '@/features/composer/schedule';

@@ -98,4 +98,7 @@ export function DaysScreen() {
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginBottom: spacing.lg }, content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter } });
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.lg },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+});

@@ -12,7 +12,7 @@ import { usePushPreferences, useUpdatePushPreferences } from '@/features/notific
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
-  
+
   const preferences = usePushPreferences();
   const updatePreferences = useUpdatePushPreferences();
   const mutedCategories = preferences.data?.mutedCategories;
@@ -21,8 +21,6 @@ export function NotificationSettingsScreen() {
     const otherCategories = mutedCategories?.filter((muted) => muted !== category) ?? [];
     updatePreferences.mutate({ body: { mutedCategories: isOn ? otherCategories : [...otherCategories, category] } });
   };
-
-  
 
   return (
     <Screen>
