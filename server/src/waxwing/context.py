@@ -23,9 +23,7 @@ class AppContext:
         self.engine = create_engine(settings.database_url, pool_size=settings.database_pool_size, max_overflow=0)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         # For reads only. It shares the pool, and saves the round trips of BEGIN and COMMIT.
-        self.autocommit_session_factory = async_sessionmaker(
-            self.engine.execution_options(isolation_level="AUTOCOMMIT")
-        )
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.rate_limiter = RateLimiter(
             create_engine(
                 settings.database_url, pool_size=RATE_LIMIT_POOL_SIZE, max_overflow=0, isolation_level="AUTOCOMMIT"

@@ -10,6 +10,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
+from waxwing.core.pool import FairPool
+
 MAX_ENUM_VALUE_LENGTH = 32
 
 
@@ -47,7 +49,9 @@ class Entity(Base):
 def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
     url = make_url(database_url).set(drivername="postgresql+psycopg")
     # hide_parameters keeps letter text and contact details out of exception messages.
-    return create_async_engine(url, hide_parameters=True, json_deserializer=from_json, **engine_options)
+    return create_async_engine(
+        url, poolclass=FairPool, hide_parameters=True, json_deserializer=from_json, **engine_options
+    )
 
 
 def create_uuid_array(ids: Iterable[UUID]) -> ColumnElement[Any]:

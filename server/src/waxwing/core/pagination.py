@@ -11,7 +11,7 @@ from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Integer, Row, Select, bindparam, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from waxwing.core.errors import InvalidRequestError
@@ -76,7 +76,7 @@ class KeysetQuery:
         return self.statement.add_columns(*sort_keys).order_by(*ordering).limit(bindparam("row_limit", type_=Integer))
 
     async def fetch_page(
-        self, session: AsyncSession, page: PageRequest, **parameters: object
+        self, executor: AsyncSession | AsyncConnection, page: PageRequest, **parameters: object
     ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
         """Return one page of rows and the next cursor.
 
@@ -86,7 +86,7 @@ class KeysetQuery:
         if page.cursor:
             sort_key, cursor_key = tuple_(*self.sort_columns), decode_cursor(page.cursor, self.sort_columns)
             statement = statement.where(sort_key < cursor_key if self.is_descending else sort_key > cursor_key)
-        rows = (await session.execute(statement, {**parameters, "row_limit": page.limit + 1})).all()
+        rows = (await executor.execute(statement, {**parameters, "row_limit": page.limit + 1})).all()
         if len(rows) <= page.limit:
             return rows, None
         last_key = rows[page.limit - 1][-len(self.sort_columns) :]

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import JSON, Row, bindparam, case, delete, false, func, or_, select, true
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from waxwing.core.errors import NotFoundError
 from waxwing.core.pagination import KeysetQuery, Page, PageRequest
@@ -82,16 +82,16 @@ def summarize_letter(row: Row[*tuple[Any, ...]]) -> LetterSummary:
 
 
 async def fetch_summary_page(
-    session: AsyncSession, query: KeysetQuery, user_id: UUID, page: PageRequest
+    executor: AsyncSession | AsyncConnection, query: KeysetQuery, user_id: UUID, page: PageRequest
 ) -> Page[LetterSummary]:
-    rows, next_cursor = await query.fetch_page(session, page, user_id=user_id)
+    rows, next_cursor = await query.fetch_page(executor, page, user_id=user_id)
     return Page[LetterSummary](items=[summarize_letter(row) for row in rows], next_cursor=next_cursor)
 
 
 async def list_mailbox(
-    session: AsyncSession, user_id: UUID, mailbox_filter: MailboxFilter, page: PageRequest
+    connection: AsyncConnection, user_id: UUID, mailbox_filter: MailboxFilter, page: PageRequest
 ) -> Page[LetterSummary]:
-    return await fetch_summary_page(session, MAILBOX_QUERIES[mailbox_filter], user_id, page)
+    return await fetch_summary_page(connection, MAILBOX_QUERIES[mailbox_filter], user_id, page)
 
 
 async def load_mailbox_letters(

@@ -9,12 +9,12 @@ from waxwing.core.pagination import Page, Pagination
 from waxwing.letters import mailbox, search, service
 from waxwing.letters.schemas import LetterDetail, LetterSummary, MailboxFilter, UnreadCount
 from waxwing.users.dependencies import CurrentUser, UserSessionId
-from waxwing.users.sessions import get_session_user
+from waxwing.users.sessions import get_session_user_id
 
 router = APIRouter(tags=[service.LETTERS_TOPIC])
 
 
-# The busiest route. The transaction of DatabaseSession would add a fifth to its CPU time.
+# The busiest route. The ORM session and transaction of DatabaseSession would be a large share of its CPU time.
 @router.get("/mailbox")
 async def list_mailbox(
     user_session_id: UserSessionId,
@@ -22,9 +22,9 @@ async def list_mailbox(
     page: Pagination,
     mailbox_filter: Annotated[MailboxFilter, Query(alias="filter")] = MailboxFilter.ALL,
 ) -> Page[LetterSummary]:
-    async with context.autocommit_session_factory() as session:
-        user = await get_session_user(session, user_session_id)
-        return await mailbox.list_mailbox(session, user.id, mailbox_filter, page)
+    async with context.autocommit_engine.connect() as connection:
+        user_id = await get_session_user_id(connection, user_session_id)
+        return await mailbox.list_mailbox(connection, user_id, mailbox_filter, page)
 
 
 @router.get("/mailbox/unread-count")

@@ -5,7 +5,7 @@ from uuid import UUID
 
 import jwt
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from waxwing.core.errors import UnauthorizedError
 from waxwing.core.settings import Settings
@@ -16,6 +16,7 @@ TOKEN_AUDIENCE = "waxwing:session"
 TOKEN_TTL = timedelta(days=365)
 
 SELECT_SESSION_USER = select(User).join(UserSession).where(UserSession.id == bindparam("user_session_id"))
+SELECT_SESSION_USER_ID = select(UserSession.user_id).where(UserSession.id == bindparam("user_session_id"))
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -44,3 +45,10 @@ async def get_session_user(session: AsyncSession, user_session_id: UUID) -> User
     if user is None:
         raise UnauthorizedError(f"user_session_id={user_session_id} is revoked")
     return user
+
+
+async def get_session_user_id(connection: AsyncConnection, user_session_id: UUID) -> UUID:
+    user_id: UUID | None = await connection.scalar(SELECT_SESSION_USER_ID, {"user_session_id": user_session_id})
+    if user_id is None:
+        raise UnauthorizedError(f"user_session_id={user_session_id} is revoked")
+    return user_id
