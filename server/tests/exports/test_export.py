@@ -8,6 +8,8 @@ from zipfile import ZipFile
 from tests.support.intimate_accounts import create_account
 from tests.support.letters import create_draft, send_letter
 from tests.support.media import generate_audio, generate_photo, generate_video, upload_elements
+from tests.support.moderation import create_moderator, decide_first_case, post_report
+from tests.support.money import send_envelope
 from tests.support.worries import post_worry
 
 
@@ -109,3 +111,27 @@ async def test_export_fails_visibly_when_storage_stays_broken(environment, lena,
         clock.advance_by(timedelta(hours=1))
 
     assert (await lena.get_json("/me/export"))["export"]["state"] == "failed"
+
+
+async def test_export_holds_a_letter_that_is_only_in_a_timeline(environment, lena, mei):
+    account = await create_account(lena, holder=mei)
+    letter_id = await account.send_letter(lena, text="First line\nSecond line")
+    (await mei.delete(f"/letters/{letter_id}")).raise_for_status()
+
+    assert "Second line" in join_pages(await download_export(environment, mei))
+
+
+async def test_export_omits_a_letter_that_a_moderator_removed(environment, create_client, begin_transaction, lena, mei):
+    account = await create_account(lena, holder=mei)
+    await post_report(mei, "letter", await account.send_letter(lena, text="A threat"))
+    await decide_first_case(await create_moderator(create_client, begin_transaction), "remove")
+
+    assert "A threat" not in join_pages(await download_export(environment, mei))
+
+
+async def test_export_holds_the_greeting_of_a_sent_envelope(environment, lena, mei):
+    await send_envelope(environment, lena, mei)
+
+    records = json.loads((await download_export(environment, lena)).read("account.json"))
+
+    assert [order["greeting"] for order in records["orders"]] == ["For dumplings"]

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waxwing.exports.letters import is_not_withheld_from
 from waxwing.gallery.models import Comment
 from waxwing.intimate_accounts.conditions import is_visible_to
 from waxwing.intimate_accounts.models import IntimateAccount, IntimateEntry
@@ -53,7 +54,7 @@ async def load_collections(
         timeline = await session.execute(
             select(IntimateEntry, User, Letter.title)
             .join(User, User.id == IntimateEntry.author_id)
-            .outerjoin(Letter, Letter.id == IntimateEntry.letter_id)
+            .outerjoin(Letter, (Letter.id == IntimateEntry.letter_id) & is_not_withheld_from(user_id))
             .where(IntimateEntry.account_id == account.id)
             .order_by(IntimateEntry.created_at)
         )

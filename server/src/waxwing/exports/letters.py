@@ -4,10 +4,12 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import ColumnElement, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waxwing.exports.archive import Archive
+from waxwing.intimate_accounts.conditions import is_visible_to
+from waxwing.intimate_accounts.models import IntimateAccount, IntimateEntry
 from waxwing.letters.content import load_bodies
 from waxwing.letters.models import DELIVERED_STATES, EDITABLE_STATES, Letter, LetterState, MailboxEntry
 from waxwing.letters.stationery import Stamp
@@ -28,11 +30,22 @@ class IndexRow:
     dated_at: datetime
 
 
+def is_not_withheld_from(user_id: UUID) -> ColumnElement[bool]:
+    """Return the SQL condition that no moderator has taken a `Letter` row from user_id."""
+    return ~Letter.is_removed | (Letter.sender_id == user_id)
+
+
 async def list_letter_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
-    """Return the letters in the user's Mailbox, and those that the user has not yet had delivered."""
+    """Return the letters in the user's Mailbox and timelines, and those that the user has not yet had delivered."""
     mailbox_ids = select(MailboxEntry.letter_id).where(MailboxEntry.user_id == user_id)
     undelivered_ids = select(Letter.id).where(Letter.sender_id == user_id, Letter.state.not_in(DELIVERED_STATES))
-    return list(await session.scalars(union(mailbox_ids, undelivered_ids)))
+    timeline_ids = (
+        select(Letter.id)
+        .join(IntimateEntry)
+        .join(IntimateAccount)
+        .where(is_visible_to(user_id), is_not_withheld_from(user_id))
+    )
+    return list(await session.scalars(union(mailbox_ids, timeline_ids, undelivered_ids)))
 
 
 def get_section(letter: Letter, user_id: UUID) -> str:
