@@ -4,6 +4,7 @@ from datetime import timedelta
 from pathlib import Path
 from typing import Annotated
 
+import structlog
 from fastapi import Depends, Request
 from pydantic import SecretStr
 
@@ -21,6 +22,9 @@ from waxwing.worker import TASKS
 
 FONT_DIRECTORY = Path(__file__).parents[2] / "node_modules" / "@expo-google-fonts"
 DEV_SECRET_KEY = "development-only-secret-key-000000000000"
+
+# The default formatter renders every local variable, which takes seconds for one SQLAlchemy traceback.
+structlog.configure(processors=[structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)])
 
 
 class DevEnvironment:

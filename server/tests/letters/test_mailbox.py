@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 from tests.support.letters import send_letter
@@ -86,3 +87,11 @@ async def test_deleting_a_letter_keeps_the_other_copy(lena, mei):
 
     assert (await mei.get(f"/letters/{letter_id}")).status_code == 404
     assert (await lena.get(f"/letters/{letter_id}")).status_code == 200
+
+
+async def test_opening_a_letter_while_deleting_it_is_no_server_error(lena, mei):
+    paths = [f"/letters/{await send_letter(lena, to=mei)}" for _ in range(5)]
+
+    responses = await asyncio.gather(*(call for path in paths for call in (mei.post(f"{path}/open"), mei.delete(path))))
+
+    assert {response.status_code for response in responses} <= {204, 404}

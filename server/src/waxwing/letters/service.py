@@ -122,7 +122,10 @@ async def mark_opened(session: AsyncSession, user_id: UUID, letter_id: UUID, now
     if not entry.is_unread:
         return
     letter = await session.get_one(Letter, letter_id, with_for_update={"key_share": True})
-    entry.is_unread = False
+    # A deletion, or the undo of an activation, can remove the entry while this transaction waits for the letter.
+    entry_update = update(MailboxEntry).filter_by(letter_id=letter_id, user_id=user_id).values(is_unread=False)
+    if await session.scalar(entry_update.returning(MailboxEntry.letter_id)) is None:
+        return
     letter.state = LetterState.OPENED
     letter.opened_at = letter.opened_at or now
     await publish_event(session, [letter.sender_id, user_id], LETTERS_TOPIC, letter_id)
