@@ -67,7 +67,11 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
     },
-    settings: { 'import/ignore': ['node_modules'], 'import/internal-regex': '^@(test)?/', 'import/resolver': { typescript: true } },
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/internal-regex': '^@(test)?/',
+      'import/resolver': { typescript: true },
+    },
   },
   layerRules,
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
